@@ -1,0 +1,53 @@
+import { normalizeSpaces, splitLines } from '../text/characters';
+import { hasListMarker, stripListMarker } from '../text/listMarkers';
+import { isExerciseTooLong } from '../workouts/validateWorkout';
+import { WORKOUT_LIMITS } from '../workouts/workout';
+
+const MAX_TEXT_LENGTH = 50_000;
+
+// A comma between digits is part of a number ("1,5 km"); one inside brackets is part of the name.
+const INLINE_SEPARATOR = /(?:[;；、，\t•]|(?<!\d),|,(?!\d))(?![^()]{0,40}\))/;
+
+export interface ExerciseList {
+  names: string[];
+  /** A first line that introduces the list, and is not a name. */
+  title?: string;
+  error?: 'textTooLong' | 'tooManyNames' | 'nameTooLong';
+}
+
+const cleanName = (text: string) =>
+  stripListMarker(normalizeSpaces(text))
+    .replace(/\s*[,;]$/, '')
+    .replace(/^["“](.*)["”]$/, '$1');
+
+const hasContent = (text: string) => /[^\s\-–—_=*•.,;"]/.test(text);
+
+const isTitleLine = (line: string, followingLines: string[]) =>
+  followingLines.length > 0 &&
+  (/[:：]$|^#+\s/.test(line) || (!hasListMarker(line) && followingLines.every(hasListMarker)));
+
+const findError = (names: string[]) => {
+  if (names.length > WORKOUT_LIMITS.maxRounds) return 'tooManyNames';
+  return names.some(isExerciseTooLong) ? 'nameTooLong' : undefined;
+};
+
+/** Reads pasted names: one per line, or separated by commas or semicolons. */
+export const parseExerciseList = (text: string): ExerciseList => {
+  if (text.length > MAX_TEXT_LENGTH) return { names: [], error: 'textTooLong' };
+
+  // A spreadsheet's row-number column is list numbering too.
+  const lines = splitLines(text)
+    .map((line) => line.trim().replace(/^(\d{1,3})\t/, '$1. '))
+    .filter(hasContent);
+  const [firstLine = '', ...followingLines] = lines;
+  const title = isTitleLine(firstLine, followingLines) ? firstLine : undefined;
+  const nameLines = title === undefined ? lines : followingLines;
+
+  // In a bulleted or numbered list each line is one name, commas included: "1. Jab, cross".
+  const isMarkedList = nameLines.length > 1 && nameLines.every(hasListMarker);
+  const names = nameLines
+    .flatMap((line) => (isMarkedList ? [line] : line.split(INLINE_SEPARATOR)))
+    .map(cleanName)
+    .filter(hasContent);
+  return { names, title, error: findError(names) };
+};

@@ -1,0 +1,103 @@
+import { createRange, getItemAt } from '../arrays';
+import { createId } from '../ids';
+import { normalizeSpaces } from '../text/characters';
+import { createWorkout } from './createWorkout';
+import { FORMAT_DEFAULTS } from './formatDefaults';
+import {
+  DEFAULT_PYRAMID,
+  detectPyramid,
+  generatePyramid,
+  validatePyramid,
+  type PyramidSettings,
+} from './pyramid';
+import type { Round, RoundTiming, Workout, WorkoutFormat } from './workout';
+
+/** A workout being edited. It may be invalid until it is saved. */
+export interface Draft extends Workout {
+  /** Rounds removed by lowering the round count. Raising it again restores their names. */
+  spareRounds: Round[];
+  pyramid: PyramidSettings;
+}
+
+export const NEW_WORKOUT_FORMAT: WorkoutFormat = 'intervals';
+
+export const createDraft = (workout: Workout): Draft => ({
+  ...workout,
+  spareRounds: [],
+  pyramid: detectPyramid(workout.rounds) ?? DEFAULT_PYRAMID,
+});
+
+export const createDefaultWorkout = (name: string): Workout => {
+  const { timings, sets } = FORMAT_DEFAULTS[NEW_WORKOUT_FORMAT];
+  return createWorkout({
+    name,
+    format: NEW_WORKOUT_FORMAT,
+    warmupSec: 0,
+    cooldownSec: 0,
+    rounds: timings.map((timing) => ({ ...timing, exercise: '' })),
+    sets,
+    randomCues: false,
+    cueIntensity: 'medium',
+  });
+};
+
+export const convertDraftToWorkout = ({ spareRounds, pyramid, ...workout }: Draft): Workout => ({
+  ...workout,
+  name: normalizeSpaces(workout.name),
+  rounds: workout.rounds.map(({ id, exercise, workSec, restSec, distanceM }) => ({
+    id,
+    exercise: normalizeSpaces(exercise),
+    workSec,
+    restSec,
+    distanceM,
+  })),
+});
+
+/** An added round inherits the last round's timing, and a spare round's name if there is one. */
+export const setRoundCount = (draft: Draft, roundCount: number): Draft => {
+  const lastRound = getItemAt(draft.rounds, draft.rounds.length - 1);
+  const knownRounds = [...draft.rounds, ...draft.spareRounds];
+  const rounds = createRange(roundCount).map((index) => {
+    const { id, exercise } = knownRounds[index] ?? { id: createId(), exercise: '' };
+    return draft.rounds[index] ?? { ...lastRound, id, exercise };
+  });
+  return { ...draft, rounds, spareRounds: knownRounds.slice(roundCount) };
+};
+
+const replaceTimings = (draft: Draft, timings: RoundTiming[]): Draft => {
+  const resized = setRoundCount(draft, timings.length);
+  const rounds = resized.rounds.map(({ id, exercise }, index) => ({
+    id,
+    exercise,
+    ...getItemAt(timings, index),
+  }));
+  return { ...resized, rounds };
+};
+
+/** Applies the format's default timings, repeated as far as needed to keep every named round. */
+export const setFormat = (draft: Draft, format: WorkoutFormat): Draft => {
+  const { timings, sets } = FORMAT_DEFAULTS[format];
+  const lastNamedIndex = draft.rounds.map((round) => round.exercise !== '').lastIndexOf(true);
+  const repeatedTimings = createRange(Math.max(timings.length, lastNamedIndex + 1)).map((index) =>
+    getItemAt(timings, index % timings.length),
+  );
+  return replaceTimings({ ...draft, format, sets, pyramid: DEFAULT_PYRAMID }, repeatedTimings);
+};
+
+/** Stores the settings and, if they are valid, regenerates the rounds from them. */
+export const setPyramid = (draft: Draft, pyramid: PyramidSettings): Draft => {
+  if (validatePyramid(pyramid)) return { ...draft, pyramid };
+  const { restSec } = getItemAt(draft.rounds, 0);
+  const timings = generatePyramid(pyramid).map((workSec) => ({ workSec, restSec }));
+  return replaceTimings({ ...draft, pyramid }, timings);
+};
+
+/** Makes one round per name. */
+export const applyExerciseList = (draft: Draft, names: string[]): Draft => {
+  const resized = setRoundCount(draft, names.length);
+  const rounds = resized.rounds.map((round, index) => ({
+    ...round,
+    exercise: getItemAt(names, index),
+  }));
+  return { ...resized, rounds };
+};
