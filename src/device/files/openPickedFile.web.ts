@@ -1,0 +1,3 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+
+export const openPickedFile = (asset: DocumentPickerAsset): Blob | undefined => asset.file;
