@@ -1,0 +1,24 @@
+import {
+  fillMissingDetails,
+  listAthleteResults,
+  removeAthleteName,
+} from '@/core/fieldTests/athleteResults';
+import type { Athlete } from '@/core/roster/athlete';
+
+import { athleteStore, resultStore } from './collections';
+
+export const saveAthletes = (athletes: Athlete[]): void => {
+  athleteStore.putItems(athletes);
+  resultStore.putItems(fillMissingDetails(resultStore.getItems(), athletes));
+};
+
+export const countAthleteResults = (athleteId: string): number =>
+  listAthleteResults(resultStore.getItems(), athleteId).length;
+
+/** Removes an athlete's name from past results. Scores and ranks stay. */
+export const anonymizeResults = (athleteId: string): void =>
+  resultStore.putItems(
+    listAthleteResults(resultStore.getItems(), athleteId).map((result) =>
+      removeAthleteName(result, athleteId),
+    ),
+  );
