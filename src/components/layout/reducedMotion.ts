@@ -1,0 +1,14 @@
+import { createContext, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export const ReducedMotionContext = createContext(false);
+
+export const useSystemReducedMotion = (): boolean => {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+};
