@@ -1,0 +1,50 @@
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+import type { ScoreTexts } from '@/core/fieldTests/scoreForm';
+import type { TestSetup } from '@/core/fieldTests/scoring';
+import type { ProtocolId } from '@/core/fieldTests/testResult';
+
+/** The screens inside the tabs' stacks. */
+export type StackRoutes = {
+  Timer: undefined;
+  Editor: { workoutId?: string };
+  Library: undefined;
+  LibrarySession: { sessionId: string };
+  Tests: undefined;
+  TestSetup: { protocol: ProtocolId };
+  ResultForm: { setup: TestSetup; initialTexts?: ScoreTexts };
+  TestResult: { resultId: string };
+  History: undefined;
+  Session: { sessionId: string };
+  Feel: { sessionId: string };
+  Profile: undefined;
+  About: undefined;
+  Roster: undefined;
+  Athlete: { athleteId?: string; group?: string };
+  ClassList: undefined;
+};
+
+export type TabName = 'TimerTab' | 'LibraryTab' | 'TestsTab' | 'HistoryTab' | 'ProfileTab';
+
+export type TabRoutes = Record<TabName, NavigatorScreenParams<StackRoutes> | undefined>;
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `timedTest` is set when the run only times a field test, whose form opens afterwards. */
+  Run: { timedTest?: TestSetup };
+  TestRun: undefined;
+};
+
+type AllRoutes = RootRoutes & TabRoutes & StackRoutes;
+
+export interface ScreenProps<Name extends keyof AllRoutes> {
+  route: RouteProp<AllRoutes, Name>;
+}
+
+/** Actions bubble up to whichever navigator owns the route, so one type serves every screen. */
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<AllRoutes>>();

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { RoundButton } from '@/components/ui/RoundButton';
+import type { Phase } from '@/core/timeline/timeline';
+import type { WorkoutPlan } from '@/core/workouts/workout';
+import { pausePlayback, resumePlayback, usePlayback } from '@/state/run/playback';
+import { rewindPhase, skipPhase } from '@/state/run/workoutRun';
+import { usePalette } from '@/theme/useTheme';
+
+import { useIsCompactHeight } from '../shared/run/RunFrame';
+import { useRunStyles } from './RunScreen.styles';
+
+export const RunControls = ({ plan, phase }: { plan: WorkoutPlan; phase: Phase }) => {
+  const { t } = useTranslation();
+  const styles = useRunStyles();
+  const palette = usePalette();
+  const isCompact = useIsCompactHeight();
+  const isPlaying = usePlayback(({ status }) => status === 'playing');
+  const isDistanceWork =
+    phase.kind === 'work' && plan.rounds[phase.roundIndex]?.distanceM !== undefined;
+  const sideButtonProps = { size: 56, backgroundColor: palette.overlay };
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.controlCell}>
+        <RoundButton
+          icon="play-skip-back"
+          label={t('run.previous')}
+          onPress={rewindPhase}
+          {...sideButtonProps}
+        />
+      </View>
+      <RoundButton
+        icon={isPlaying ? 'pause' : 'play'}
+        label={t(isPlaying ? 'run.pause' : 'run.resume')}
+        testID="pause"
+        size={isCompact ? 64 : 84}
+        tone="page"
+        backgroundColor={palette.phases[phase.kind].text}
+        onPress={isPlaying ? pausePlayback : resumePlayback}
+      />
+      <View style={styles.controlCell}>
+        {isDistanceWork ? (
+          <Button
+            label={t('common.done')}
+            testID="skip"
+            style={styles.doneButton}
+            onPress={skipPhase}
+          />
+        ) : (
+          <RoundButton
+            icon="play-skip-forward"
+            label={t('run.skip')}
+            testID="skip"
+            onPress={skipPhase}
+            {...sideButtonProps}
+          />
+        )}
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { FeelFields } from '@/components/forms/FeelFields';
+import { ButtonRow } from '@/components/layout/ButtonRow';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { SessionSummary } from '@/components/workout/SessionSummary';
+import type { SessionLog } from '@/core/history/sessionLog';
+import { formatDate } from '@/i18n/format';
+import type { ScreenProps } from '@/navigation/routes';
+import { sessionStore } from '@/state/collections';
+
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { useConfirmDelete } from '../shared/useConfirmDelete';
+import { useSessionFeel } from '../shared/useSessionFeel';
+import { useStartWorkout } from '../shared/useStartWorkout';
+import { ExerciseTotals } from './ExerciseTotals';
+import { LoggedRounds } from './LoggedRounds';
+
+const SessionDetail = ({ session }: { session: SessionLog }) => {
+  const { t } = useTranslation();
+  const startWorkout = useStartWorkout();
+  const confirmDelete = useConfirmDelete();
+  const { feel, setFeel, hasChanges, isValid, saveFeel, returnToHistory } = useSessionFeel(session);
+
+  const requestDelete = () =>
+    confirmDelete(session.workoutName, {
+      message: t('history.deleteMessage'),
+      onConfirm: () => {
+        returnToHistory();
+        sessionStore.removeItem(session.id);
+      },
+    });
+
+  return (
+    <Screen
+      title={session.workoutName}
+      headerActions={
+        <RoundButton
+          icon="trash-outline"
+          tone="muted"
+          label={t('common.delete')}
+          onPress={requestDelete}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            variant={hasChanges ? 'secondary' : 'primary'}
+            icon="play"
+            label={t('history.runAgain')}
+            onPress={() => startWorkout(session.plan, session.workoutId)}
+          />
+          {hasChanges && (
+            <Button label={t('common.save')} testID="save" disabled={!isValid} onPress={saveFeel} />
+          )}
+        </ButtonRow>
+      }
+    >
+      <ScrollBody>
+        <SessionSummary session={session} tab={formatDate(session.startedAt, 'dateTime')} />
+        <FeelFields feel={feel} onChange={setFeel} />
+        <ExerciseTotals rounds={session.rounds} />
+        <LoggedRounds session={session} />
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export const SessionScreen = ({ route: { params } }: ScreenProps<'Session'>) => {
+  const session = sessionStore.useItem(params.sessionId);
+  return session ? <SessionDetail key={session.id} session={session} /> : <MissingRecordScreen />;
+};

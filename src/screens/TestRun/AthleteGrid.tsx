@@ -1,0 +1,49 @@
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { MeasuredView } from '@/components/layout/MeasuredView';
+import type { TestSetup } from '@/core/fieldTests/scoring';
+import { layOutTiles } from '@/core/roster/layOutTiles';
+import { createTileLabels } from '@/core/roster/tileLabels';
+import { layout } from '@/theme/layoutStyles';
+import { TOUCH_SIZE } from '@/theme/metrics';
+
+import { useIsCompactHeight } from '../shared/run/RunFrame';
+import { AthleteTile } from './AthleteTile';
+import { useTestRunStyles } from './TestRunScreen.styles';
+
+/** Renders once per test. Each tile subscribes to its own athlete's state. */
+export const AthleteGrid = memo(({ people }: Pick<TestSetup, 'people'>) => {
+  const styles = useTestRunStyles();
+  const gap = useIsCompactHeight() ? 3 : 6;
+  const labels = useMemo(() => createTileLabels(people.map(({ name = '' }) => name)), [people]);
+  return (
+    <GestureHandlerRootView>
+      <MeasuredView style={layout.fill}>
+        {({ width, height }) => {
+          const tileSize = layOutTiles(people.length, {
+            width,
+            height,
+            gap,
+            minTileSize: TOUCH_SIZE,
+          });
+          return (
+            <View style={[styles.grid, { gap }]}>
+              {labels.map((label, index) => (
+                <AthleteTile
+                  key={index}
+                  participantIndex={index}
+                  label={label}
+                  name={people[index]?.name ?? label}
+                  {...tileSize}
+                />
+              ))}
+            </View>
+          );
+        }}
+      </MeasuredView>
+    </GestureHandlerRootView>
+  );
+});
+AthleteGrid.displayName = 'AthleteGrid';

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MenuItems } from '@/components/modals/MenuItems';
+import { Sheet } from '@/components/modals/Sheet';
+import { Button } from '@/components/ui/Button';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Text } from '@/components/ui/Text';
+import { countRunning, findUndoableStop, type BeepRun } from '@/core/fieldTests/beeps/beepRun';
+import { usePlayback } from '@/state/run/playback';
+import { reinstateAthlete, requestTestStop, resumeTestRun } from '@/state/run/testRun';
+import { layout } from '@/theme/layoutStyles';
+import { usePalette } from '@/theme/useTheme';
+
+import { useTestRunStyles } from './TestRunScreen.styles';
+import { usePause } from './testRunView';
+
+export const TeamFooter = ({ run }: { run: BeepRun }) => {
+  const { t } = useTranslation();
+  const styles = useTestRunStyles();
+  const palette = usePalette();
+  const pause = usePause();
+  const undoableStop = usePlayback(({ positionSec }) => findUndoableStop(run, positionSec));
+  const [isListOpen, setIsListOpen] = useState(false);
+  const getName = (participantIndex: number) => run.setup.people[participantIndex]?.name ?? '';
+  const actionProps = { numberOfLines: 1, style: styles.footerAction };
+
+  const renderAction = () => {
+    if (pause)
+      return (
+        <Button icon="play" label={pause.actionLabel} onPress={resumeTestRun} {...actionProps} />
+      );
+    if (undoableStop) {
+      const { participantIndex } = undoableStop;
+      const label = t('testRun.undo', { name: getName(participantIndex) });
+      return (
+        <Button
+          icon="arrow-undo"
+          label={label}
+          onPress={() => reinstateAthlete(participantIndex)}
+          {...actionProps}
+        />
+      );
+    }
+    // The visible alternative to holding a tile.
+    return (
+      <RoundButton
+        icon="person-add-outline"
+        label={t('testRun.putBack')}
+        size={48}
+        backgroundColor={palette.overlay}
+        disabled={run.stops.length === 0}
+        onPress={() => setIsListOpen(true)}
+      />
+    );
+  };
+
+  return (
+    <View style={layout.row}>
+      <Button
+        variant="overlay"
+        icon="stop"
+        label={t('run.stop')}
+        testID="stop"
+        onPress={requestTestStop}
+      />
+      <Text
+        variant="small"
+        tone="muted"
+        numberOfLines={2}
+        testID="running-count"
+        style={[layout.fill, layout.centredText]}
+      >
+        {t('testRun.running', { count: countRunning(run) })}
+      </Text>
+      {renderAction()}
+      {isListOpen && (
+        <Sheet title={t('testRun.putBack')} onClose={() => setIsListOpen(false)}>
+          <MenuItems
+            items={[...run.stops].reverse().map(({ participantIndex }) => ({
+              icon: 'arrow-undo',
+              label: getName(participantIndex),
+              onSelect: () => reinstateAthlete(participantIndex),
+            }))}
+            onClose={() => setIsListOpen(false)}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+};
