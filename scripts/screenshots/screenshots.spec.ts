@@ -1,0 +1,26 @@
+import { test } from '../../test/browser/support/fixtures';
+import { tourScreens } from '../../test/browser/support/screenTour';
+
+const VIEWPORTS = {
+  small: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+  wide: { width: 1100, height: 800 },
+};
+const FADE_MS = 150;
+
+for (const language of ['en', 'de', 'ja']) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
+      const variant = `${language}-${colorScheme}-${sizeName}`;
+      test.describe(() => {
+        test.use({ locale: language, colorScheme, viewport });
+        test(variant, ({ app, page }) =>
+          tourScreens(app, language, async (name) => {
+            await page.waitForTimeout(FADE_MS);
+            await page.screenshot({ path: `output/screenshots/${variant}/${name}.png` });
+          }),
+        );
+      });
+    }
+  }
+}
