@@ -26,7 +26,7 @@ const layerZones = Object.entries(LAYER_DEPENDENCIES).map(([layer, dependencies]
 const screenZones = readdirSync(path.join(__dirname, 'src/screens')).map((screen) => ({
   target: `./src/screens/${screen}`,
   from: './src/screens',
-  except: [`./${screen}`, './shared'],
+  except: [...new Set([`./${screen}`, './shared'])],
 }));
 
 const MISSING_IN_HERMES = [

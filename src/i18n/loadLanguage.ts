@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 
 import english from '@assets/locales/en.json';
-import i18next from 'i18next';
+import i18next, { changeLanguage, use as addPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/core/profile';
@@ -36,7 +36,7 @@ const LOCALE_LOADERS: Record<Exclude<Language, 'en'>, () => Promise<{ default: o
 };
 
 // With inline resources, initialisation is synchronous.
-void i18next.use(initReactI18next).init({
+void addPlugin(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: english } },
@@ -51,5 +51,5 @@ export const loadLanguage = async (language: Language, formatLocale: string): Pr
     i18next.addResourceBundle(language, 'translation', locale.default);
   }
   setFormatLocale(formatLocale);
-  await i18next.changeLanguage(language);
+  await changeLanguage(language);
 };

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import type { AdSlot } from '@/ads/AdSlot';
@@ -14,7 +15,7 @@ import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 // Already the default on phones. In a browser it takes inactive tabs out of the focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Root = createNativeStackNavigator<RootRoutes>();
 

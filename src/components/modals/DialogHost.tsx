@@ -4,11 +4,19 @@ import { ConfirmPrompt, type Confirmation } from './ConfirmPrompt';
 import { MenuItems, type Menu } from './MenuItems';
 import { Sheet } from './Sheet';
 
-type Dialog = { title: string } & (Confirmation | Menu);
+type Dialog = { title: string } & (
+  Confirmation | Menu | { renderContent: (onClose: () => void) => ReactNode }
+);
+
+const renderDialog = (dialog: Dialog, onClose: () => void) => {
+  if ('renderContent' in dialog) return dialog.renderContent(onClose);
+  if ('items' in dialog) return <MenuItems items={dialog.items} onClose={onClose} />;
+  return <ConfirmPrompt {...dialog} onClose={onClose} />;
+};
 
 const DialogContext = createContext<(dialog: Dialog) => void>(() => undefined);
 
-/** Returns a function that opens a confirmation or a menu. */
+/** Returns a function that opens a confirmation, a menu or other content in a sheet. */
 export const useShowDialog = () => use(DialogContext);
 
 export const DialogHost = ({ children }: { children: ReactNode }) => {
@@ -18,14 +26,10 @@ export const DialogHost = ({ children }: { children: ReactNode }) => {
   return (
     <DialogContext value={setDialog}>
       {children}
-      {/* One modal serves both kinds: iOS cannot present a modal while another is closing. */}
+      {/* One modal serves all kinds: iOS cannot present a modal while another is closing. */}
       {dialog && (
         <Sheet title={dialog.title} onClose={closeDialog}>
-          {'items' in dialog ? (
-            <MenuItems items={dialog.items} onClose={closeDialog} />
-          ) : (
-            <ConfirmPrompt {...dialog} onClose={closeDialog} />
-          )}
+          {renderDialog(dialog, closeDialog)}
         </Sheet>
       )}
     </DialogContext>

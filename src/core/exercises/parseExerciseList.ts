@@ -22,6 +22,17 @@ const cleanName = (text: string) =>
 
 const hasContent = (text: string) => /[^\s\-–—_=*•.,;"]/.test(text);
 
+/** Once a list opens with "1." and a word, "2.400 m" is its second item and not a decimal. */
+const normalizeNumbering = (lines: string[]) => {
+  const firstIndex = lines.findIndex((line) => /^1\.\D/.test(line));
+  return lines.map((line, index) => {
+    const marker = `${index - firstIndex + 1}.`;
+    if (firstIndex >= 0 && line.startsWith(marker)) return line.replace(marker, `${marker} `);
+    // A spreadsheet's row-number column is list numbering too.
+    return line.replace(/^(\d{1,3})\t/, '$1. ');
+  });
+};
+
 const isTitleLine = (line: string, followingLines: string[]) =>
   followingLines.length > 0 &&
   (/[:：]$|^#+\s/.test(line) || (!hasListMarker(line) && followingLines.every(hasListMarker)));
@@ -35,10 +46,11 @@ const findError = (names: string[]) => {
 export const parseExerciseList = (text: string): ExerciseList => {
   if (text.length > MAX_TEXT_LENGTH) return { names: [], error: 'textTooLong' };
 
-  // A spreadsheet's row-number column is list numbering too.
-  const lines = splitLines(text)
-    .map((line) => line.trim().replace(/^(\d{1,3})\t/, '$1. '))
-    .filter(hasContent);
+  const lines = normalizeNumbering(
+    splitLines(text)
+      .map((line) => line.trim())
+      .filter(hasContent),
+  );
   const [firstLine = '', ...followingLines] = lines;
   const title = isTitleLine(firstLine, followingLines) ? firstLine : undefined;
   const nameLines = title === undefined ? lines : followingLines;

@@ -6,7 +6,7 @@ import { countSchema, idSchema, measureSchema, timestampSchema } from '../schema
 import { foldText } from '../text/foldText';
 import { getPlayedSec, type PlayedRange } from '../timeline/playedRanges';
 import { GET_READY_SEC, hasReached, type Phase, type Timeline } from '../timeline/timeline';
-import { workoutPlanSchema, type WorkoutPlan } from '../workouts/workout';
+import { isWithinTotalLimit, workoutPlanSchema, type WorkoutPlan } from '../workouts/workout';
 import { feelSchema } from './feel';
 
 const loggedRoundSchema = z.object({
@@ -27,7 +27,7 @@ export const sessionLogSchema = feelSchema.extend({
   durationSec: countSchema,
   completed: z.boolean(),
   /** The workout as it was on the day, so that it can be run again. */
-  plan: workoutPlanSchema,
+  plan: workoutPlanSchema.refine(isWithinTotalLimit),
   /** The rounds reached, in running order across all sets. */
   rounds: z.array(loggedRoundSchema),
 });

@@ -3,6 +3,18 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { createRange, getItemAt } from '../arrays';
 import { foldText } from '../text/foldText';
 
+const isInCapitals = (word: string) =>
+  word.length > 1 && word === word.toUpperCase() && word !== word.toLowerCase();
+
+/** School lists write "DE BRIVAL Léa", but the teacher looks for "Léa". */
+const putGivenNameFirst = (name: string) => {
+  const words = name.split(' ');
+  const givenIndex = words.findIndex((word) => !isInCapitals(word) && /\p{L}/u.test(word));
+  return givenIndex > 0
+    ? [...words.slice(givenIndex), ...words.slice(0, givenIndex)].join(' ')
+    : name;
+};
+
 /** Lists a name's labels, shortest first: "Léa", "Léa B.", "Léa Br.", …, the whole name. */
 const listCandidates = (name: string): string[] => {
   const [firstWord = name, ...otherWords] = name.split(' ');
@@ -17,7 +29,8 @@ const listCandidates = (name: string): string[] => {
 };
 
 /** Gives each name the shortest label that tells it from the others. Equal names are numbered. */
-export const createTileLabels = (names: readonly string[]): string[] => {
+export const createTileLabels = (fullNames: readonly string[]): string[] => {
+  const names = fullNames.map(putGivenNameFirst);
   const keys = names.map(foldText);
   return names.map((name, nameIndex) => {
     const key = getItemAt(keys, nameIndex);

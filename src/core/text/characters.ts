@@ -8,7 +8,9 @@ export const isLongerThan = (text: string, maxLength: number): boolean =>
 export const normalizeSpaces = (text: string): string =>
   text.replace(/[\s\u200B\u200E\u200F\u2060]+/g, ' ').trim();
 
-export const splitLines = (text: string): string[] => text.split(/\r\n|[\n\r\v\u2028\u2029]/);
+/** Splits pasted text, without the wrappers that some sources add: code fences and Excel's `sep=`. */
+export const splitLines = (text: string): string[] =>
+  text.split(/\r\n|[\n\r\v\u2028\u2029]/).filter((line) => !/^\s*(?:```|sep=)/.test(line));
 
 export const validateName = (text: string, maxLength: number) => {
   const name = normalizeSpaces(text);

@@ -1,5 +1,6 @@
 import Fuse from 'fuse.js/basic';
 
+import { createRange } from '../arrays';
 import { foldText } from './foldText';
 
 /** Match quality, best first. */
@@ -19,6 +20,17 @@ const splitWords = (text: string) => foldText(text).split(' ');
 
 const stripPlural = (word: string) =>
   word.length > 2 ? word.replace(/(ch|sh|ss|x)es$|([^s])s$/, '$1$2') : word;
+
+/** Fuse counts two swapped letters as two errors, which is too many for a short word. */
+const listTranspositions = ({ joined }: SearchKey) =>
+  createRange(joined.length - 1).map((index) =>
+    createKey([
+      joined.slice(0, index) +
+        joined.charAt(index + 1) +
+        joined.charAt(index) +
+        joined.slice(index + 2),
+    ]),
+  );
 
 const hasEveryWord = (words: string[], query: SearchKey) =>
   query.words.every((part) => words.some((word) => word.startsWith(part)));
@@ -68,9 +80,9 @@ export const createSearch = <Item>(items: readonly Item[], getTexts: (item: Item
       .sort((left, right) => left.rank - right.rank)
       .map(({ item }) => item);
 
-  const rankLiterally = (typedKey: SearchKey, singularKey: SearchKey) =>
+  const rankLiterally = (queries: SearchKey[]) =>
     new Map(
-      distinctKeys.map((key) => [key, Math.min(rankKey(key, typedKey), rankKey(key, singularKey))]),
+      distinctKeys.map((key) => [key, Math.min(...queries.map((query) => rankKey(key, query)))]),
     );
 
   // Among equally distant texts, the one closest to the query in length is the likely intent.
@@ -89,8 +101,11 @@ export const createSearch = <Item>(items: readonly Item[], getTexts: (item: Item
     const singularKey = createKey(words.map(stripPlural));
     if (singularKey.joined === '') return [...items];
 
-    const matches = listRankedItems(rankLiterally(createKey(words), singularKey), singularKey);
+    const matches = listRankedItems(rankLiterally([createKey(words), singularKey]), singularKey);
     if (matches.length > 0 || singularKey.joined.length < MIN_TYPO_QUERY_LENGTH) return matches;
-    return listRankedItems(rankTypos(singularKey), singularKey);
+    const transposed = listRankedItems(rankLiterally(listTranspositions(singularKey)), singularKey);
+    return transposed.length > 0
+      ? transposed
+      : listRankedItems(rankTypos(singularKey), singularKey);
   };
 };

@@ -67,9 +67,9 @@ export const setRoundCount = (draft: Draft, roundCount: number): Draft => {
 const replaceTimings = (draft: Draft, timings: RoundTiming[]): Draft => {
   const resized = setRoundCount(draft, timings.length);
   const rounds = resized.rounds.map(({ id, exercise }, index) => ({
+    ...getItemAt(timings, index),
     id,
     exercise,
-    ...getItemAt(timings, index),
   }));
   return { ...resized, rounds };
 };
@@ -82,6 +82,19 @@ export const setFormat = (draft: Draft, format: WorkoutFormat): Draft => {
     getItemAt(timings, index % timings.length),
   );
   return replaceTimings({ ...draft, format, sets, pyramid: DEFAULT_PYRAMID }, repeatedTimings);
+};
+
+/** Undoes `setFormat`, and keeps the names typed since. */
+export const restoreFormat = (draft: Draft, { format, sets, pyramid, rounds }: Draft): Draft =>
+  replaceTimings({ ...draft, format, sets, pyramid }, rounds);
+
+/** True if a change of format would overwrite times that the user has set. */
+export const hasCustomTimes = ({ format, rounds }: Draft): boolean => {
+  const { timings } = FORMAT_DEFAULTS[format];
+  return rounds.some((round, index) => {
+    const { workSec, restSec, distanceM } = getItemAt(timings, index % timings.length);
+    return round.workSec !== workSec || round.restSec !== restSec || round.distanceM !== distanceM;
+  });
 };
 
 /** Stores the settings and, if they are valid, regenerates the rounds from them. */

@@ -1,5 +1,5 @@
 import { validateName } from '../text/characters';
-import { getTotalSec, WORKOUT_LIMITS, type PlanRound, type WorkoutPlan } from './workout';
+import { isWithinTotalLimit, WORKOUT_LIMITS, type PlanRound, type WorkoutPlan } from './workout';
 
 type RoundErrorCode = 'workTooShort' | 'exerciseTooLong';
 
@@ -25,7 +25,7 @@ export const validateWorkout = (plan: WorkoutPlan): WorkoutError[] => {
     const code = validateRound(round);
     if (code) errors.push({ field: 'round', code, roundIndex });
   });
-  if (getTotalSec(plan) > WORKOUT_LIMITS.maxTotalSec) {
+  if (!isWithinTotalLimit(plan)) {
     errors.push({ field: 'total', code: 'totalTooLong' });
   }
   return errors;

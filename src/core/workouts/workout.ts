@@ -50,14 +50,16 @@ export const workoutPlanSchema = z.object({
 
 const roundSchema = planRoundSchema.extend({ id: idSchema });
 
-export const workoutSchema = workoutPlanSchema.extend({
-  id: idSchema,
-  rounds: z.array(roundSchema).min(1).max(WORKOUT_LIMITS.maxRounds),
-  source: z.enum(['user', 'library']),
-  libraryId: idSchema.optional(),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+export const workoutSchema = workoutPlanSchema
+  .extend({
+    id: idSchema,
+    rounds: z.array(roundSchema).min(1).max(WORKOUT_LIMITS.maxRounds),
+    source: z.enum(['user', 'library']),
+    libraryId: idSchema.optional(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+  .refine((workout): boolean => isWithinTotalLimit(workout));
 
 export const favoriteSchema = z.object({ targetId: idSchema, kind: z.enum(['user', 'library']) });
 
@@ -75,6 +77,9 @@ export const getTotalSec = ({ warmupSec, cooldownSec, rounds, sets }: WorkoutPla
   const setSec = sumValues(rounds.map((round) => round.workSec + round.restSec));
   return warmupSec + sets * setSec - (rounds.at(-1)?.restSec ?? 0) + cooldownSec;
 };
+
+export const isWithinTotalLimit = (plan: WorkoutPlan): boolean =>
+  getTotalSec(plan) <= WORKOUT_LIMITS.maxTotalSec;
 
 /** Lists the distinct exercise names in round order. */
 export const listExerciseNames = (plan: Pick<WorkoutPlan, 'rounds'>): string[] => [

@@ -17,7 +17,7 @@ import { SaveBar } from './SaveBar';
 export const EditorScreen = ({ route: { params } }: ScreenProps<'Editor'>) => {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const [focusChain] = useState(() => new FocusChain());
+
   const [draftStore] = useState(() => {
     const storedWorkout =
       params.workoutId === undefined ? undefined : workoutStore.getItem(params.workoutId);
@@ -25,6 +25,7 @@ export const EditorScreen = ({ route: { params } }: ScreenProps<'Editor'>) => {
       storedWorkout ?? createDefaultWorkout(t(`format.${NEW_WORKOUT_FORMAT}`)),
     );
   });
+  const [focusChain] = useState(() => new FocusChain(() => draftStore.setActiveRound(undefined)));
   // An Undo toast must not outlive the draft that it would change.
   useEffect(() => () => showToast(undefined), [showToast]);
 

@@ -15,12 +15,17 @@ import { layout } from '@/theme/layoutStyles';
 
 import { LibraryCard } from './LibraryCard';
 import { useLibraryStyles } from './LibraryScreen.styles';
-import { NO_FILTERS, useLibraryItems, type LibraryFilters } from './useLibraryItems';
+import {
+  NO_FILTERS,
+  useLibraryItems,
+  type LibraryFilters,
+  type LibraryItem,
+} from './useLibraryItems';
 
 export const LibraryScreen = () => {
   const { t } = useTranslation();
   const styles = useLibraryStyles();
-  const listRef = useRef<FlatList>(null);
+  const listRef = useRef<FlatList<LibraryItem>>(null);
   const [filters, setFilters] = useState(NO_FILTERS);
   const items = useLibraryItems(filters);
   const hasFavorites = favoriteStore.useItems().length > 0;

@@ -61,8 +61,8 @@ const SessionDetail = ({ session }: { session: SessionLog }) => {
     >
       <ScrollBody>
         <SessionSummary session={session} tab={formatDate(session.startedAt, 'dateTime')} />
-        <FeelFields feel={feel} onChange={setFeel} />
         <ExerciseTotals rounds={session.rounds} />
+        <FeelFields feel={feel} onChange={setFeel} />
         <LoggedRounds session={session} />
       </ScrollBody>
     </Screen>

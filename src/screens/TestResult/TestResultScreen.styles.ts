@@ -32,5 +32,5 @@ export const useResultStyles = createThemedStyles((palette) => ({
   },
   firstRank: { backgroundColor: palette.accent },
   rankingFigure: { fontSize: 20, lineHeight: 24 },
-  rankingCell: { minWidth: 40, textAlign: 'right' },
+  rankingCell: { minWidth: '14%', textAlign: 'right' },
 }));

@@ -1,11 +1,11 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { MeasuredView } from '@/components/layout/MeasuredView';
 import type { TestSetup } from '@/core/fieldTests/scoring';
 import { layOutTiles } from '@/core/roster/layOutTiles';
-import { createTileLabels } from '@/core/roster/tileLabels';
+
 import { layout } from '@/theme/layoutStyles';
 import { TOUCH_SIZE } from '@/theme/metrics';
 
@@ -13,11 +13,16 @@ import { useIsCompactHeight } from '../shared/run/RunFrame';
 import { AthleteTile } from './AthleteTile';
 import { useTestRunStyles } from './TestRunScreen.styles';
 
+interface AthleteGridProps {
+  people: TestSetup['people'];
+  labels: string[];
+}
+
 /** Renders once per test. Each tile subscribes to its own athlete's state. */
-export const AthleteGrid = memo(({ people }: Pick<TestSetup, 'people'>) => {
+export const AthleteGrid = memo(({ people, labels }: AthleteGridProps) => {
   const styles = useTestRunStyles();
   const gap = useIsCompactHeight() ? 3 : 6;
-  const labels = useMemo(() => createTileLabels(people.map(({ name = '' }) => name)), [people]);
+
   return (
     <GestureHandlerRootView>
       <MeasuredView style={layout.fill}>

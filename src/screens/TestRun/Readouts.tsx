@@ -12,86 +12,104 @@ import { getPhaseLabel, type TestRunViewProps } from './testRunView';
 
 interface ReadoutProps {
   label: string;
+  value: string;
+  suffix?: string;
+  /** The size of the row's largest digits. */
   fontSize: number;
+  valueScale?: number;
   color?: string;
   isLast?: boolean;
   isLive?: boolean;
   testID: string;
-  children: ReactNode;
 }
 
-export const Readout = ({
-  label,
-  fontSize,
-  color,
-  isLast,
-  isLive,
-  testID,
-  children,
-}: ReadoutProps) => {
+/** Trims the line box to the digits, so that different sizes stand on one baseline. */
+const getDigitStyle = (fontSize: number) => ({
+  ...getDisplaySize(fontSize),
+  marginTop: -0.22 * fontSize,
+  marginBottom: -0.2 * fontSize,
+});
+
+export const Readout = (props: ReadoutProps) => {
+  const { label, value, suffix, fontSize, valueScale = 1, color, isLast, isLive, testID } = props;
   const styles = useTestRunStyles();
   return (
-    <View accessible aria-live={isLive ? 'polite' : undefined} style={isLast && styles.lastReadout}>
+    <View
+      accessible
+      aria-live={isLive ? 'polite' : undefined}
+      style={isLast && [styles.lastReadout, { minWidth: fontSize * 1.25 }]}
+    >
       <Caption allowFontScaling={false}>{label}</Caption>
-      <Text
-        variant="title"
+      <View
         testID={testID}
-        allowFontScaling={false}
-        style={[
-          getDisplaySize(fontSize),
-          { marginTop: -0.2 * fontSize, marginBottom: -0.12 * fontSize },
-          color !== undefined && { color },
-        ]}
+        style={[styles.readoutValue, { height: fontSize * 0.9, paddingBottom: fontSize * 0.08 }]}
       >
-        {children}
-      </Text>
+        <Text
+          variant="title"
+          allowFontScaling={false}
+          style={[getDigitStyle(fontSize * valueScale), color !== undefined && { color }]}
+        >
+          {value}
+        </Text>
+        {suffix !== undefined && (
+          <Text
+            variant="title"
+            tone="muted"
+            allowFontScaling={false}
+            style={getDigitStyle(fontSize * 0.36)}
+          >
+            {suffix}
+          </Text>
+        )}
+      </View>
     </View>
   );
 };
 
-/** Level, shuttle and target speed. `children` is a further readout at the end of the row. */
+interface ReadoutsProps extends TestRunViewProps {
+  fontSize: number;
+  /** A further readout at the end of the row. */
+  children?: ReactNode;
+}
+
+/** Level, shuttle and target speed. */
 export const Readouts = ({
   run: { beeps },
   phase,
   repetition,
   fontSize,
   children,
-}: TestRunViewProps & { fontSize: number; children?: ReactNode }) => {
+}: ReadoutsProps) => {
   const { t } = useTranslation();
   const styles = useTestRunStyles();
   const levelLabel = t(`field.${beeps.levelName}`);
   useVoiceOverAnnouncement(joinParts(getPhaseLabel(phase), `${levelLabel} ${repetition.level}`));
   return (
     <View style={styles.readouts}>
-      <Readout label={levelLabel} fontSize={fontSize} isLive testID="level">
-        {repetition.level}
-      </Readout>
+      <Readout
+        label={levelLabel}
+        value={String(repetition.level)}
+        fontSize={fontSize}
+        isLive
+        testID="level"
+      />
       {beeps.repetitionName && (
         <Readout
           label={t(`testRun.repetition.${beeps.repetitionName}`)}
+          value={String(repetition.ordinal)}
+          suffix={`/${repetition.countInLevel}`}
           fontSize={fontSize}
           testID="shuttle"
-        >
-          {repetition.ordinal}
-          <Text
-            variant="title"
-            tone="muted"
-            allowFontScaling={false}
-            style={[getDisplaySize(fontSize), { fontSize: fontSize * 0.4 }]}
-          >
-            {`/${repetition.countInLevel}`}
-          </Text>
-        </Readout>
+        />
       )}
-      <Readout label={t('unit.kmh')} fontSize={fontSize} isLast={!children} testID="speed">
-        <Text
-          variant="title"
-          allowFontScaling={false}
-          style={[getDisplaySize(fontSize), beeps.repetitionName && { fontSize: fontSize * 0.56 }]}
-        >
-          {formatNumber(repetition.speedKmh, 1)}
-        </Text>
-      </Readout>
+      <Readout
+        label={t('unit.kmh')}
+        value={formatNumber(repetition.speedKmh, 1)}
+        fontSize={fontSize}
+        valueScale={beeps.repetitionName ? 0.56 : 1}
+        isLast={!children}
+        testID="speed"
+      />
       {children}
     </View>
   );

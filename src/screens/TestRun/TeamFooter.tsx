@@ -16,14 +16,14 @@ import { usePalette } from '@/theme/useTheme';
 import { useTestRunStyles } from './TestRunScreen.styles';
 import { usePause } from './testRunView';
 
-export const TeamFooter = ({ run }: { run: BeepRun }) => {
+export const TeamFooter = ({ run, labels }: { run: BeepRun; labels: string[] }) => {
   const { t } = useTranslation();
   const styles = useTestRunStyles();
   const palette = usePalette();
   const pause = usePause();
   const undoableStop = usePlayback(({ positionSec }) => findUndoableStop(run, positionSec));
   const [isListOpen, setIsListOpen] = useState(false);
-  const getName = (participantIndex: number) => run.setup.people[participantIndex]?.name ?? '';
+
   const actionProps = { numberOfLines: 1, style: styles.footerAction };
 
   const renderAction = () => {
@@ -33,7 +33,7 @@ export const TeamFooter = ({ run }: { run: BeepRun }) => {
       );
     if (undoableStop) {
       const { participantIndex } = undoableStop;
-      const label = t('testRun.undo', { name: getName(participantIndex) });
+      const label = t('testRun.undo', { name: labels[participantIndex] });
       return (
         <Button
           icon="arrow-undo"
@@ -80,7 +80,7 @@ export const TeamFooter = ({ run }: { run: BeepRun }) => {
           <MenuItems
             items={[...run.stops].reverse().map(({ participantIndex }) => ({
               icon: 'arrow-undo',
-              label: getName(participantIndex),
+              label: run.setup.people[participantIndex]?.name ?? '',
               onSelect: () => reinstateAthlete(participantIndex),
             }))}
             onClose={() => setIsListOpen(false)}

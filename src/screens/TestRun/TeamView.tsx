@@ -1,9 +1,11 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
 import type { BeepRun } from '@/core/fieldTests/beeps/beepRun';
+import { createTileLabels } from '@/core/roster/tileLabels';
 import { joinParts } from '@/i18n/format';
 import { profileStore } from '@/state/profile';
 import { usePalette } from '@/theme/useTheme';
@@ -26,9 +28,13 @@ import {
 const NextBeepReadout = ({ run, ...props }: { run: BeepRun; fontSize: number; color: string }) => {
   const { t } = useTranslation();
   return (
-    <Readout label={t('testRun.nextBeep')} isLast testID="countdown" {...props}>
-      {useNextBeepText(run)}
-    </Readout>
+    <Readout
+      label={t('testRun.nextBeep')}
+      value={useNextBeepText(run)}
+      isLast
+      testID="countdown"
+      {...props}
+    />
   );
 };
 
@@ -50,6 +56,8 @@ export const TeamView = (props: TestRunViewProps) => {
   const styles = useTestRunStyles();
   const { text: color } = usePalette().phases[phase.kind];
   const fontSize = useContentWidth() * 0.18;
+  const { people } = run.setup;
+  const labels = useMemo(() => createTileLabels(people.map(({ name = '' }) => name)), [people]);
   const pause = usePause();
   const isSoundOff = profileStore.useSelector(({ volume }) => volume === 0);
 
@@ -72,7 +80,7 @@ export const TeamView = (props: TestRunViewProps) => {
           {joinParts(
             getPhaseLabel(phase),
             isSoundOff && t('run.soundOff'),
-            describeInstruction(props) ?? t('testRun.tapHint'),
+            describeInstruction(props) ?? (run.stops.length === 0 && t('testRun.tapHint')),
           )}
         </Text>
         {pause && (
@@ -83,8 +91,8 @@ export const TeamView = (props: TestRunViewProps) => {
           </View>
         )}
       </View>
-      <AthleteGrid people={run.setup.people} />
-      <TeamFooter run={run} />
+      <AthleteGrid people={people} labels={labels} />
+      <TeamFooter run={run} labels={labels} />
     </>
   );
 };

@@ -4,6 +4,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 export const useTestRunStyles = createThemedStyles((palette) => ({
   readouts: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
   lastReadout: { alignItems: 'flex-end' },
+  readoutValue: { flexDirection: 'row', alignItems: 'flex-end' },
   stage: { flex: 1, justifyContent: 'center' },
   soloStop: { minHeight: 64 },
 
@@ -14,7 +15,7 @@ export const useTestRunStyles = createThemedStyles((palette) => ({
     inset: 0,
     justifyContent: 'center',
     paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.card,
+    borderRadius: SPACE.xs,
     backgroundColor: palette.dangerTint,
   },
   barTrack: { height: 8, overflow: 'hidden', borderRadius: 4, backgroundColor: palette.overlay },

@@ -22,11 +22,17 @@ interface PlaybackRun {
   onCheckpoint: (positionSec: number) => void;
 }
 
-/** `positionSec` changes on every frame. Select a coarser value from it to render less often. */
-export const usePlayback = create(() => ({
-  status: 'paused' as PlaybackStatus,
-  positionSec: 0,
+interface PlaybackState {
+  status: PlaybackStatus;
+  /** Changes on every frame. Select a coarser value from it to render less often. */
+  positionSec: number;
   /** Counts the random cues that have just sounded. */
+  cueCount: number;
+}
+
+export const usePlayback = create<PlaybackState>(() => ({
+  status: 'paused',
+  positionSec: 0,
   cueCount: 0,
 }));
 

@@ -18,9 +18,14 @@ const ERA_YEAR_OFFSETS: Record<string, number> = {
   R: 2018,
 };
 
+/** An unformatted spreadsheet date: days since 30 December 1899. */
+export const isDateSerial = (cell: string): boolean => /^\d{5}$/.test(cell);
+
 const extractYear = (text: string, currentYear: number) => {
   const fullYear = FULL_YEAR.exec(text)?.[0];
   if (fullYear) return Number(fullYear);
+
+  if (isDateSerial(text)) return new Date(1899, 11, 30 + Number(text)).getFullYear();
 
   const [, era = '', eraYear] = JAPANESE_ERA_DATE.exec(text) ?? [];
   const eraOffset = ERA_YEAR_OFFSETS[era];

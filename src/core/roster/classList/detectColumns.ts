@@ -1,5 +1,5 @@
 import { createRange, getCommonValue } from '../../arrays';
-import { isNameLike, isSexCode, parseBirthYear } from './cells';
+import { isDateSerial, isNameLike, isSexCode, parseBirthYear } from './cells';
 import { listColumnCells, type ClassTable } from './readTable';
 import { findHeaderRole, isNameRole, type ColumnRole } from './terms';
 
@@ -31,9 +31,10 @@ const resolveNameHeaders = (roles: ColumnRole[]): ColumnRole[] => {
 
 const detectRoleByContent = (cells: string[], currentYear: number): ColumnRole => {
   if (isMajority(cells, isSexCode)) return 'sex';
-  if (isMajority(cells, (cell) => parseBirthYear(cell, currentYear) !== undefined)) {
-    return 'birthYear';
-  }
+  // Without a header, five digits are more likely a postcode or a pupil number than a date.
+  const isBirthDate = (cell: string) =>
+    !isDateSerial(cell) && parseBirthYear(cell, currentYear) !== undefined;
+  if (isMajority(cells, isBirthDate)) return 'birthYear';
   return isMajority(cells, (cell) => CLASS_CODE.test(cell)) ? 'group' : 'ignored';
 };
 

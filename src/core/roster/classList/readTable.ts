@@ -1,17 +1,15 @@
-import { parse } from 'papaparse';
-
-import { normalizeSpaces, splitLines } from '../../text/characters';
+import { splitLines } from '../../text/characters';
 import { hasListMarker, stripListMarker } from '../../text/listMarkers';
 import { isNameLike } from './cells';
+import { splitRows } from './splitRows';
 import { findHeaderRole, hasTitleWord, isNameRole, isTotalLine } from './terms';
 
 export const MAX_CLASS_LIST_ROWS = 2000;
 const MAX_CLASS_LIST_BYTES = 1_000_000;
 const HEADER_SEARCH_ROWS = 12;
-const DELIMITERS = ['\t', ';', '|', ',', '、', '，', ' - ', ' – '];
 
-/** A line of a message, such as "Léa De Brival f 2014" or "Léa De Brival (2014)". */
-const SPACED_ROW = /^(\D{1,60}?)(?: ([mfwvkh]))? \(?((?:19|20)\d\d)\)?(?: ([mfwvkh]))?$/i;
+/** The start of a message such as "Class 7b: Léa, Timéo". */
+const INLINE_TITLE = /^([^\t;,|:\r\n]{1,60}:) (?=\p{L}.*[,;])/u;
 
 export interface ClassTable {
   header?: string[];
@@ -20,30 +18,11 @@ export interface ClassTable {
   skippedLines: string[];
 }
 
-const listFilledCells = (row: string[]) => row.filter((cell) => /[^\s\-–—_=:|]/.test(cell));
+const hasContent = (text: string) => /[^\s\-–—_=:|,;"]/.test(text);
+
+const listFilledCells = (row: string[]) => row.filter(hasContent);
 
 const joinCells = (row: string[]) => listFilledCells(row).join(' ');
-
-const splitRows = (lines: string[]): string[][] => {
-  const delimiter = DELIMITERS.find(
-    (candidate) => lines.filter((line) => line.includes(candidate)).length * 2 >= lines.length,
-  );
-  // Without a dominant delimiter, the few rows that have details still split at theirs.
-  const rowDelimiter =
-    delimiter ?? DELIMITERS.find((candidate) => lines.some((line) => line.includes(candidate)));
-  if (!rowDelimiter) {
-    return lines.map(normalizeSpaces).map((line) => {
-      const [, name, sexBefore, year = '', sexAfter] = SPACED_ROW.exec(stripListMarker(line)) ?? [];
-      return name ? [name, sexBefore ?? sexAfter ?? '', year] : [line.replace(/^"(.*)"$/, '$1')];
-    });
-  }
-
-  const parseText = (text: string) => parse<string[]>(text, { delimiter: rowDelimiter });
-  const { data, errors } = parseText(lines.join('\n'));
-  // An unbalanced quote would swallow the following lines, so each line is then parsed alone.
-  const rows = errors.length === 0 ? data : lines.flatMap((line) => parseText(line).data);
-  return rows.map((row) => row.map(normalizeSpaces));
-};
 
 const findHeaderIndex = (rows: string[][]) => {
   const scores = rows.slice(0, HEADER_SEARCH_ROWS).map((row) => {
@@ -54,48 +33,64 @@ const findHeaderIndex = (rows: string[][]) => {
   return bestScore > 0 ? scores.indexOf(bestScore) : -1;
 };
 
-/** Without a header, a leading row is a title if it has a trait that most rows lack. */
-const countTitleRows = (rows: string[][]) => {
-  const firstCells = rows.map((row) => listFilledCells(row)[0] ?? '');
-  const traits = [
-    (cell: string) => /[:：]$/.test(cell),
-    (cell: string) => /\d/.test(stripListMarker(cell)),
-    (cell: string) => !hasListMarker(cell) && !/^\d/.test(cell),
-    hasTitleWord,
-  ];
-  const titleTraits = traits.filter((trait) => firstCells.filter(trait).length * 2 < rows.length);
-  const firstDataIndex = firstCells.findIndex((cell) => !titleTraits.some((trait) => trait(cell)));
-  return Math.max(0, firstDataIndex);
+const TITLE_TRAITS = [
+  (cell: string) => /^#\D|[:：]/.test(stripListMarker(cell)),
+  (cell: string) => /\d/.test(stripListMarker(cell)),
+  (cell: string) => !hasListMarker(cell) && !/^\d/.test(cell),
+  hasTitleWord,
+];
+
+/**
+ * Without a header, a leading row is a title if it has a trait that most rows lack. So is a lone
+ * cell that a blank line sets apart from a wider table.
+ */
+const countTitleRows = (rows: string[][], isFirstRowSetApart: boolean) => {
+  const filledRows = rows.map(listFilledCells);
+  const firstCells = filledRows.map(([firstCell = '']) => firstCell);
+  const isRare = (count: number) => count * 2 <= rows.length;
+  const traits = TITLE_TRAITS.filter((trait) => isRare(firstCells.filter(trait).length));
+  const isLoneCellRare = isRare(filledRows.filter((cells) => cells.length === 1).length);
+  const minCount = isFirstRowSetApart && isLoneCellRare && filledRows[0]?.length === 1 ? 1 : 0;
+  return Math.max(
+    minCount,
+    firstCells.findIndex((cell) => !traits.some((trait) => trait(cell))),
+  );
 };
 
 /** "Léa, Timéo, Jette" lists three people, whereas "De Brival, Léa" is one. */
-const isInlineNameList = (cells: string[]) =>
-  cells.every(isNameLike) && (cells.length > 2 || cells.every((cell) => cell.includes(' ')));
+const expandInlineList = (rows: string[][]) => {
+  const cells = rows.length === 1 ? rows.flatMap(listFilledCells) : [];
+  const minCellCount = cells.every((cell) => cell.includes(' ')) ? 2 : 3;
+  return cells.length >= minCellCount && cells.every(isNameLike)
+    ? cells.map((cell) => [cell])
+    : rows;
+};
 
 /** Splits pasted text into a header and data rows. Returns undefined if it exceeds the limits. */
 export const readTable = (text: string): ClassTable | undefined => {
   const byteLength = new TextEncoder().encode(text.slice(0, MAX_CLASS_LIST_BYTES + 1)).length;
   if (byteLength > MAX_CLASS_LIST_BYTES) return undefined;
-  const lines = splitLines(text).filter((line) => /[^\s,;]/.test(line));
+  const allLines = splitLines(text.replace(INLINE_TITLE, '$1\n'));
+  const lines = allLines.filter(hasContent);
   if (lines.length > MAX_CLASS_LIST_ROWS + HEADER_SEARCH_ROWS) return undefined;
 
-  const allRows = splitRows(lines).filter((row) => listFilledCells(row).length > 0);
+  const allRows = splitRows(lines).filter((row) => row.some(hasContent));
   const headerIndex = findHeaderIndex(allRows);
-  const header = allRows[headerIndex];
-  const titleCount = header ? headerIndex : countTitleRows(allRows);
-  const bodyRows = allRows.slice(titleCount).filter((row) => row.join() !== header?.join());
+  const headerRow = allRows[headerIndex];
+  const isFirstRowSetApart = !hasContent(allLines[allLines.findIndex(hasContent) + 1] ?? '');
+  const titleCount = headerRow ? headerIndex : countTitleRows(allRows, isFirstRowSetApart);
+  const bodyRows = allRows.slice(titleCount).filter((row) => row.join() !== headerRow?.join());
   const totalRows = bodyRows.filter((row) => isTotalLine(joinCells(row)));
-  const rows = bodyRows.filter((row) => !totalRows.includes(row));
+  const dataRows = bodyRows.filter((row) => !totalRows.includes(row));
+  // A single heading, such as "Names", says nothing about the columns beneath it.
+  const header = headerRow && listFilledCells(headerRow).length > 1 ? headerRow : undefined;
+  const rows = header ? dataRows : expandInlineList(dataRows);
   if (rows.length > MAX_CLASS_LIST_ROWS) return undefined;
-
-  const skippedLines = [...allRows.slice(0, titleCount), ...totalRows].map(joinCells);
-  const cells = rows.length === 1 && !header ? rows.flatMap(listFilledCells) : [];
-  if (cells.length > 1 && isInlineNameList(cells)) {
-    return cells.length > MAX_CLASS_LIST_ROWS
-      ? undefined
-      : { rows: cells.map((cell) => [cell]), skippedLines };
-  }
-  return { header, rows, skippedLines };
+  return {
+    header,
+    rows,
+    skippedLines: [...allRows.slice(0, titleCount), ...totalRows].map(joinCells),
+  };
 };
 
 export const listColumnCells = ({ rows }: ClassTable, columnIndex: number): string[] =>

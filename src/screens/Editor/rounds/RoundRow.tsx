@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NEXT_FIELD_PROPS, type FocusChain } from '@/components/forms/focusChain';
+import type { FocusChain } from '@/components/forms/focusChain';
 import { useRevealedView } from '@/components/layout/scrollReveal';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Icon } from '@/components/ui/Icon';
@@ -72,7 +72,6 @@ export const RoundRow = memo(({ roundId, isDragging, onDragStart, focusChain }: 
             <Icon name="ellipsis-horizontal" size={14} tone="muted" />
           </Touchable>
           <BareInput
-            ref={(input) => focusChain.registerInput(index, input)}
             aria-label={joinParts(t('editor.exercise'), roundName)}
             placeholder={t('editor.exercise')}
             testID={`exercise-${index + 1}`}
@@ -81,10 +80,7 @@ export const RoundRow = memo(({ roundId, isDragging, onDragStart, focusChain }: 
             onChangeText={(exercise) => updateRound({ exercise })}
             onFocus={() => setActiveRound(roundId)}
             onPressIn={() => setActiveRound(roundId)}
-            onSubmitEditing={() => {
-              if (!focusChain.focusAfter(index)) setActiveRound(undefined);
-            }}
-            {...NEXT_FIELD_PROPS}
+            {...focusChain.getInputProps(index)}
           />
           {ROUND_PHASES.map((kind) => (
             <DurationButton

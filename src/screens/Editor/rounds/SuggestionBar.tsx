@@ -57,7 +57,7 @@ export const SuggestionBar = ({ focusChain }: { focusChain: FocusChain }) => {
 
   const pickSuggestion = (exercise: string) => {
     editRounds((rounds) => updateRounds(rounds, { exercise }, activeRoundId));
-    if (!focusChain.focusAfter(roundIndex)) setActiveRound(undefined);
+    focusChain.focusAfter(roundIndex);
   };
 
   return (

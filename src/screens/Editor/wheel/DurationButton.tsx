@@ -1,16 +1,17 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { useShowDialog } from '@/components/modals/DialogHost';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatClock } from '@/core/duration';
 import { usePalette } from '@/theme/useTheme';
 
 import { useEditorStyles } from '../EditorScreen.styles';
-import { DurationSheet, type DurationProps } from './DurationSheet';
+import { DurationPicker, type DurationProps } from './DurationPicker';
 
 interface DurationButtonProps extends DurationProps {
+  title: string;
   /** With a caption the button is a tile. Without one it fits in a round's row. */
   caption?: string;
   /** True if the rounds that it sets currently differ. */
@@ -18,32 +19,33 @@ interface DurationButtonProps extends DurationProps {
 }
 
 /** A duration in its phase's colour, which opens the wheel. */
-export const DurationButton = ({ caption, isMixed, ...duration }: DurationButtonProps) => {
+export const DurationButton = ({ title, caption, isMixed, ...duration }: DurationButtonProps) => {
   const { t } = useTranslation();
   const styles = useEditorStyles();
   const { text: color, tint } = usePalette().phases[duration.kind];
-  const [isOpen, setIsOpen] = useState(false);
+  const showDialog = useShowDialog();
   const valueText = isMixed ? t('editor.mixed') : formatClock(duration.valueSec);
   return (
-    <>
-      <Touchable
-        aria-label={`${duration.title}, ${valueText}`}
-        style={[caption ? styles.tile : styles.roundTime, { backgroundColor: tint }]}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-      >
-        {caption !== undefined && (
-          <Text variant="tiny" style={{ color }}>
-            {caption}
-          </Text>
-        )}
-        <Text variant={caption ? 'heading' : 'figure'} style={{ color }}>
-          {valueText}
+    <Touchable
+      aria-label={`${title}, ${valueText}`}
+      style={[caption ? styles.tile : styles.roundTime, { backgroundColor: tint }]}
+      onPress={() => {
+        Keyboard.dismiss();
+        // The wheel's lists must not be rendered inside the list of rounds, or they would not scroll.
+        showDialog({
+          title,
+          renderContent: (onClose) => <DurationPicker {...duration} onClose={onClose} />,
+        });
+      }}
+    >
+      {caption !== undefined && (
+        <Text variant="tiny" style={{ color }}>
+          {caption}
         </Text>
-      </Touchable>
-      {isOpen && <DurationSheet {...duration} onClose={() => setIsOpen(false)} />}
-    </>
+      )}
+      <Text variant={caption ? 'heading' : 'figure'} style={{ color }}>
+        {valueText}
+      </Text>
+    </Touchable>
   );
 };

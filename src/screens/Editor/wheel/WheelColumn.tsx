@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useImperativeHandle, useState, type Ref } from 'react';
 import { FlatList, Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { getKeyboardProps } from '@/components/ui/keyboardProps';
@@ -45,12 +45,12 @@ const styles = StyleSheet.create({
 
 /** A snapping list of 0–59. It reports the centred row while it spins, not only at rest. */
 export const WheelColumn = ({ ref, label, unit, color, value, onChange }: WheelColumnProps) => {
-  const listRef = useRef<FlatList<number>>(null);
+  const [list, setList] = useState<FlatList<number> | null>(null);
   const [isPositioned, setIsPositioned] = useState(false);
 
   const selectValue = (target: number) => {
     const selected = clampValue(target, 0, MAX_VALUE);
-    listRef.current?.scrollToOffset({ offset: selected * WHEEL_ROW_HEIGHT, animated: false });
+    list?.scrollToOffset({ offset: selected * WHEEL_ROW_HEIGHT, animated: false });
     onChange(selected);
   };
   useImperativeHandle(ref, () => ({ selectValue }));
@@ -94,7 +94,7 @@ export const WheelColumn = ({ ref, label, unit, color, value, onChange }: WheelC
   return (
     <View style={styles.column} {...(Platform.OS !== 'web' && nativeProps)}>
       <FlatList
-        ref={listRef}
+        ref={setList}
         data={VALUES}
         extraData={value}
         initialNumToRender={VALUES.length}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Rect } from 'react-native-svg';
+import Svg, { G, Line } from 'react-native-svg';
 
 import { SvgLabel } from '@/components/ui/SvgLabel';
 import { createRange } from '@/core/arrays';
@@ -8,7 +8,7 @@ import type { Course } from '@/core/fieldTests/courses';
 import { formatExactMetres } from '@/i18n/workoutText';
 import { usePalette } from '@/theme/useTheme';
 
-import { Cone, Dimension, RunArrow, VIEW_HEIGHT, VIEW_WIDTH } from './courseParts';
+import { Cone, Dimension, RunArrow, Surface, VIEW_HEIGHT, VIEW_WIDTH } from './courseParts';
 
 const MARGIN = 16;
 const CENTRE_X = VIEW_WIDTH / 2;
@@ -21,7 +21,7 @@ const LinesCourse = ({ lines, zones, run }: CourseOf<'lines'>) => {
   const getX = (positionM: number) => MARGIN + (positionM / lengthM) * (VIEW_WIDTH - 2 * MARGIN);
   return (
     <>
-      <Rect
+      <Surface
         x={MARGIN}
         y={28}
         width={VIEW_WIDTH - 2 * MARGIN}
@@ -29,7 +29,7 @@ const LinesCourse = ({ lines, zones, run }: CourseOf<'lines'>) => {
         fill={palette.phases.work.tint}
       />
       {zones.map(({ fromM, toM }) => (
-        <Rect
+        <Surface
           key={fromM}
           x={getX(fromM)}
           y={28}
@@ -69,7 +69,7 @@ const MarkersCourse = ({ firstM, stepM }: CourseOf<'markers'>) => {
   const getMarkerX = (index: number) => 166 + index * 46;
   return (
     <>
-      <Rect
+      <Surface
         x={MARGIN}
         y={48}
         width={VIEW_WIDTH - 2 * MARGIN}
@@ -115,7 +115,7 @@ const TrackCourse = ({ lapM }: CourseOf<'track'>) => {
   const palette = usePalette();
   return (
     <>
-      <Rect
+      <Surface
         x={46}
         y={16}
         width={228}

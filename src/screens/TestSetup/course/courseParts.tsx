@@ -1,11 +1,13 @@
-import { G, Path } from 'react-native-svg';
+import { G, Path, Rect, type RectProps } from 'react-native-svg';
 
-import { SvgLabel } from '@/components/ui/SvgLabel';
+import { SvgLabel, type Positioned } from '@/components/ui/SvgLabel';
 import { formatExactMetres } from '@/i18n/workoutText';
 import { usePalette } from '@/theme/useTheme';
 
 export const VIEW_WIDTH = 320;
 export const VIEW_HEIGHT = 136;
+
+export const Surface = (props: Positioned<RectProps>) => <Rect {...props} />;
 
 export const Cone = ({ x, y }: { x: number; y: number }) => (
   <Path d={`M${x} ${y - 7}l6 12h2v2h-16v-2h2z`} fill={usePalette().accent} />

@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { MaxTextScaleContext } from '@/components/ui/Text';
@@ -23,7 +22,6 @@ const PRESETS_SEC: Partial<Record<PhaseKind, number[]>> = {
 };
 
 export interface DurationProps {
-  title: string;
   kind: PhaseKind;
   valueSec: number;
   onChange: (valueSec: number) => void;
@@ -43,8 +41,8 @@ const styles = StyleSheet.create({
   preset: { flexBasis: '17%', flexGrow: 1, paddingHorizontal: 0 },
 });
 
-export const DurationSheet = ({
-  title,
+/** The content of the sheet that sets a duration. */
+export const DurationPicker = ({
   kind,
   valueSec,
   onChange,
@@ -68,11 +66,7 @@ export const DurationSheet = ({
   };
 
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} testID="confirm" onPress={confirmValue} />}
-    >
+    <>
       <View style={styles.wheels}>
         <View style={[styles.selection, { backgroundColor: tint }]} />
         <WheelColumn
@@ -104,6 +98,9 @@ export const DurationSheet = ({
           ))}
         </View>
       </MaxTextScaleContext>
-    </Sheet>
+      <View style={layout.gutter}>
+        <Button label={t('common.done')} testID="confirm" onPress={confirmValue} />
+      </View>
+    </>
   );
 };
