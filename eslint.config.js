@@ -55,7 +55,19 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { 'func-style': ['error', 'expression'], 'no-nested-ternary': 'error' },
+    rules: {
+      'func-style': ['error', 'expression'],
+      'no-nested-ternary': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@assets/**', group: 'external' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
   },
   {
     files: ['*.js', 'dev/*.js', 'plugins/**', 'scripts/**', 'test/**'],

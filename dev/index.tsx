@@ -1,6 +1,5 @@
-import { registerRootComponent } from 'expo';
-
 import { App } from '@/App';
+import { registerRootComponent } from 'expo';
 
 import { localAdSlot } from './localAdSlot';
 

@@ -1,5 +1,3 @@
-import { subHours } from 'date-fns/subHours';
-
 import { createRange, getItemAt } from '@/core/arrays';
 import type { UserData } from '@/core/backup/backupFile';
 import { FIELD_TESTS } from '@/core/fieldTests/definitions';
@@ -14,6 +12,7 @@ import { buildSessionLog } from '@/core/history/sessionLog';
 import { DEFAULT_PROFILE } from '@/core/profile';
 import { buildWorkoutTimeline } from '@/core/timeline/workoutTimeline';
 import { workoutPlanSchema, type Workout } from '@/core/workouts/workout';
+import { subHours } from 'date-fns/subHours';
 
 import { createSampleAthlete } from './sampleAthletes';
 import { createSampleWorkouts } from './sampleWorkouts';

@@ -1,6 +1,5 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-
 import { serializeBackup } from '@/core/backup/backupFile';
+import { mkdirSync, writeFileSync } from 'node:fs';
 
 import { createSampleData } from './sampleData';
 

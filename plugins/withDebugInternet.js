@@ -1,5 +1,5 @@
-const path = require('node:path');
 const { AndroidConfig, withDangerousMod } = require('expo/config-plugins');
+const path = require('node:path');
 
 const INTERNET = 'android.permission.INTERNET';
 const DEBUG_BUILD_TYPES = ['debug', 'debugOptimized'];

@@ -29,7 +29,7 @@ export type StackRoutes = {
   ClassList: undefined;
 };
 
-export type TabName = 'TimerTab' | 'LibraryTab' | 'TestsTab' | 'HistoryTab' | 'ProfileTab';
+type TabName = 'TimerTab' | 'LibraryTab' | 'TestsTab' | 'HistoryTab' | 'ProfileTab';
 
 export type TabRoutes = Record<TabName, NavigatorScreenParams<StackRoutes> | undefined>;
 

@@ -7,15 +7,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/theme/layoutStyles';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
+import { useContentWidth } from '@/theme/useWindowSize';
 
 import { RoundButton } from '../ui/RoundButton';
 import { Text } from '../ui/Text';
 
-const LONG_TITLE_LENGTH = 18;
+/** A title with less window width than this per character is set smaller. */
+const MIN_WIDTH_PER_CHARACTER = 22;
 
 interface ScreenProps {
   /** A string is shown as the heading. Anything else takes the heading's place. */
   title: ReactNode;
+  subtitle?: string;
   isTabRoot?: boolean;
   headerActions?: ReactNode;
   /** Pinned above the tab bar, or above the keyboard. */
@@ -30,11 +33,19 @@ const useStyles = createThemedStyles((palette) => ({
   footer: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
 }));
 
-export const Screen = ({ title, isTabRoot, headerActions, footer, children }: ScreenProps) => {
+export const Screen = ({
+  title,
+  subtitle,
+  isTabRoot,
+  headerActions,
+  footer,
+  children,
+}: ScreenProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const maxTitleLength = useContentWidth() / MIN_WIDTH_PER_CHARACTER;
   return (
     // Android is edge-to-edge, so its window does not resize for the keyboard either.
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -48,13 +59,19 @@ export const Screen = ({ title, isTabRoot, headerActions, footer, children }: Sc
           />
         )}
         {typeof title === 'string' ? (
-          <Text
-            role="heading"
-            variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
-            style={layout.fill}
-          >
-            {title}
-          </Text>
+          <View style={layout.fill}>
+            <Text
+              role="heading"
+              variant={subtitle || title.length > maxTitleLength ? 'heading' : 'title'}
+            >
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="small" tone="muted">
+                {subtitle}
+              </Text>
+            )}
+          </View>
         ) : (
           title
         )}

@@ -11,7 +11,7 @@ import { Caption, Text } from '../ui/Text';
 
 const styles = StyleSheet.create({
   header: { marginBottom: 6 },
-  cell: { minWidth: 72, textAlign: 'right' },
+  cell: { minWidth: '21%', textAlign: 'right' },
 });
 
 export const PacesTable = ({ masKmh }: { masKmh: number }) => {

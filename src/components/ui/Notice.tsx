@@ -17,7 +17,14 @@ interface NoticeProps {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  notice: { padding: SPACE.md, borderRadius: RADIUS.card, backgroundColor: palette.overlay },
+  message: { flex: 1, minWidth: '55%' },
+  notice: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.overlay,
+  },
   error: { backgroundColor: palette.dangerTint },
 }));
 
@@ -35,7 +42,7 @@ export const Notice = ({
       style={[layout.row, styles.notice, isError && styles.error]}
     >
       <Icon name={isError ? 'alert-circle' : icon} tone={isError ? 'danger' : 'muted'} />
-      <Text variant="small" style={layout.fill}>
+      <Text variant="small" style={styles.message}>
         {message}
       </Text>
       {action && <Button variant="overlay" isCompact {...action} />}

@@ -1,5 +1,5 @@
-import { parseNumberByRule, type NumberRule } from '../text/parseNumber';
 import { createRawScore, type Score } from './testResult';
+import { parseNumberByRule, type NumberRule } from '../text/parseNumber';
 
 export interface ScoreField {
   id: string;

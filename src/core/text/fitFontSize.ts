@@ -4,7 +4,11 @@ import { sumValues } from '../math';
 
 const SPACE_WIDTH_EM = 0.22;
 const MIN_FONT_SIZE = 10;
-export const FITTED_LINE_HEIGHT = 1.2;
+const FITTED_LINE_HEIGHT = 1.2;
+
+/** Display text with full-width characters is drawn at `CJK_SCALE` of its font size. */
+export const CJK_PATTERN = /[\u2e80-\ud7af\uff00-\uffef]/;
+export const CJK_SCALE = 0.76;
 
 /** Upper bounds of advance widths in the display font, then in the system's fallback fonts. */
 const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
@@ -14,7 +18,7 @@ const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
   [/^[a-z]/, 0.46],
   [/^[\u0021-\u024f]/, 0.53],
   [/^[\u0250-\u1fff]/, 0.78],
-  [/^[\u2e80-\ud7af\uff00-\uffef]/, 1.02],
+  [CJK_PATTERN, 1.02 * CJK_SCALE],
 ];
 const EMOJI_WIDTH_EM = 1.3;
 

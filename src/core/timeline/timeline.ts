@@ -7,7 +7,7 @@ export const COUNTDOWN_SEC = 3;
 const RESTART_THRESHOLD_SEC = 3;
 
 /** Players report positions truncated to a millisecond, so a boundary counts as reached within one. */
-export const POSITION_TOLERANCE_SEC = 0.001;
+const POSITION_TOLERANCE_SEC = 0.001;
 
 export type PhaseKind = 'ready' | 'warmup' | 'work' | 'rest' | 'cooldown';
 

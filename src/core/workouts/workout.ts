@@ -13,6 +13,7 @@ export const WORKOUT_FORMATS = [
   'pyramid',
   'distance',
 ] as const;
+export const ROUND_PHASES = ['work', 'rest'] as const;
 export const CUE_INTENSITIES = ['low', 'medium', 'high'] as const;
 
 export const WORKOUT_LIMITS = {

@@ -3,7 +3,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 export const useClassListStyles = createThemedStyles((palette) => ({
   column: {
-    flexBasis: '40%',
+    flexBasis: 160,
     flexGrow: 1,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,

@@ -10,10 +10,10 @@ export const useEditorStyles = createThemedStyles((palette) => ({
   settings: { gap: SPACE.md, paddingBottom: SPACE.sm },
   listFooter: { gap: SPACE.sm, paddingTop: SPACE.xs },
 
+  tilePair: { flexGrow: 1, flexDirection: 'row', gap: SPACE.sm, maxWidth: '100%' },
   tile: {
     flexGrow: 1,
-    flexBasis: 'auto',
-    minWidth: '20%',
+    flexShrink: 1,
     paddingHorizontal: 10,
     paddingTop: SPACE.sm,
     paddingBottom: 6,

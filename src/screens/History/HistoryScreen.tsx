@@ -58,6 +58,7 @@ export const HistoryScreen = () => {
       <FlatList
         // The rows are memoised, so a change of language remounts them.
         key={i18n.language}
+        testID="history-list"
         data={rows}
         renderItem={renderRow}
         initialNumToRender={10}

@@ -5,12 +5,10 @@ import { Card } from '@/components/ui/Card';
 import { NumberedRow } from '@/components/ui/NumberedRow';
 import { Caption, Text } from '@/components/ui/Text';
 import { formatClock } from '@/core/duration';
-import type { WorkoutPlan } from '@/core/workouts/workout';
+import { ROUND_PHASES, type WorkoutPlan } from '@/core/workouts/workout';
 import { formatMetres } from '@/i18n/workoutText';
 import { layout } from '@/theme/layoutStyles';
 import { usePalette } from '@/theme/useTheme';
-
-const ROUND_PHASES = ['work', 'rest'] as const;
 
 const styles = StyleSheet.create({
   easyPhase: { paddingVertical: 10 },

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import type { FocusChain } from '@/components/forms/focusChain';
 import { ScoreFields } from '@/components/forms/ScoreFields';
 import { Card } from '@/components/ui/Card';
-
 import type { ScoreError, ScoreForm, ScoreTexts } from '@/core/fieldTests/scoreForm';
 
 interface ScoreCardProps {

@@ -6,10 +6,10 @@ import type { Phase } from '@/core/timeline/timeline';
 import type { WorkoutPlan } from '@/core/workouts/workout';
 import { layout } from '@/theme/layoutStyles';
 import { usePalette } from '@/theme/useTheme';
+import { useIsCompactHeight } from '@/theme/useWindowSize';
 
-import { PhaseBadge } from '../shared/run/PhaseBadge';
-import { useIsCompactHeight } from '../shared/run/RunFrame';
 import { useRunStyles } from './RunScreen.styles';
+import { PhaseBadge } from '../shared/run/PhaseBadge';
 
 const MAX_SPACED_SEGMENTS = 24;
 

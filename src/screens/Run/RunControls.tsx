@@ -8,8 +8,8 @@ import type { WorkoutPlan } from '@/core/workouts/workout';
 import { pausePlayback, resumePlayback, usePlayback } from '@/state/run/playback';
 import { rewindPhase, skipPhase } from '@/state/run/workoutRun';
 import { usePalette } from '@/theme/useTheme';
+import { useIsCompactHeight } from '@/theme/useWindowSize';
 
-import { useIsCompactHeight } from '../shared/run/RunFrame';
 import { useRunStyles } from './RunScreen.styles';
 
 export const RunControls = ({ plan, phase }: { plan: WorkoutPlan; phase: Phase }) => {

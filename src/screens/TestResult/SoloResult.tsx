@@ -9,6 +9,7 @@ import { getItemAt } from '@/core/arrays';
 import { FIELD_TESTS } from '@/core/fieldTests/definitions';
 import type { TestResult } from '@/core/fieldTests/testResult';
 import { describeLevel } from '@/i18n/testText';
+import { useContentWidth } from '@/theme/useWindowSize';
 
 import { BandScale } from './BandScale';
 import { ChangeSinceLast } from './ChangeSinceLast';
@@ -18,6 +19,7 @@ import { EntryFigures } from './EntryFigures';
 export const SoloResult = ({ result }: { result: TestResult }) => {
   const { t } = useTranslation();
   const [isCorrecting, setIsCorrecting] = useState(false);
+  const contentWidth = useContentWidth();
   const { protocol } = result;
   const { beeps } = FIELD_TESTS[protocol];
   const entry = getItemAt(result.entries, 0);
@@ -25,7 +27,11 @@ export const SoloResult = ({ result }: { result: TestResult }) => {
   return (
     <>
       <Card tab={beeps ? describeLevel(beeps, entry) : t(`protocols.${protocol}.measures`)}>
-        <EntryFigures protocol={protocol} entry={entry} mainFontSize={72} />
+        <EntryFigures
+          protocol={protocol}
+          entry={entry}
+          mainFontSize={contentWidth < 360 ? 56 : 72}
+        />
         {!result.isInterrupted && <ChangeSinceLast result={result} />}
       </Card>
       <Card>

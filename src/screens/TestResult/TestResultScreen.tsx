@@ -8,19 +8,18 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { Text } from '@/components/ui/Text';
 import type { TestResult } from '@/core/fieldTests/testResult';
 import { formatDate } from '@/i18n/format';
 import { getTestName } from '@/i18n/testText';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { deleteResult, saveResult, shareResult, useTestResult } from '@/state/results';
 
+import { Ranking } from './Ranking';
+import { SoloResult } from './SoloResult';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { useConfirmDelete } from '../shared/useConfirmDelete';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { useReportFailure } from '../shared/useReportFailure';
-import { Ranking } from './Ranking';
-import { SoloResult } from './SoloResult';
 
 const ResultDetail = ({ result, isSaved }: { result: TestResult; isSaved: boolean }) => {
   const { t } = useTranslation();
@@ -59,20 +58,16 @@ const ResultDetail = ({ result, isSaved }: { result: TestResult; isSaved: boolea
   return (
     <Screen
       title={testName}
+      subtitle={formatDate(result.date)}
       headerActions={
-        <>
-          <Text variant="small" tone="muted" maxFontSizeMultiplier={1.2}>
-            {formatDate(result.date)}
-          </Text>
-          {isSaved && (
-            <RoundButton
-              icon="trash-outline"
-              tone="muted"
-              label={t('common.delete')}
-              onPress={requestDelete}
-            />
-          )}
-        </>
+        isSaved && (
+          <RoundButton
+            icon="trash-outline"
+            tone="muted"
+            label={t('common.delete')}
+            onPress={requestDelete}
+          />
+        )
       }
       footer={
         <ButtonRow>

@@ -5,11 +5,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MeasuredView } from '@/components/layout/MeasuredView';
 import type { TestSetup } from '@/core/fieldTests/scoring';
 import { layOutTiles } from '@/core/roster/layOutTiles';
-
 import { layout } from '@/theme/layoutStyles';
 import { TOUCH_SIZE } from '@/theme/metrics';
+import { useIsCompactHeight } from '@/theme/useWindowSize';
 
-import { useIsCompactHeight } from '../shared/run/RunFrame';
 import { AthleteTile } from './AthleteTile';
 import { useTestRunStyles } from './TestRunScreen.styles';
 

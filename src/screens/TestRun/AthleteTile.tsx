@@ -25,26 +25,35 @@ interface AthleteTileProps extends Size {
   label: string;
 }
 
+/** Kept out of the gesture chain, where Babel would make them worklets and copy their state. */
+const createTouchHandlers = (participantIndex: number) => {
+  let wasStoppedAtTouchDown = false;
+  return {
+    handleTouchDown: () => {
+      wasStoppedAtTouchDown = isAthleteStopped(participantIndex);
+      if (wasStoppedAtTouchDown) return;
+      stopAthlete(participantIndex);
+      vibrateForSelection();
+    },
+    handleHold: () => {
+      if (!wasStoppedAtTouchDown) return;
+      reinstateAthlete(participantIndex);
+      vibrateForSelection();
+    },
+  };
+};
+
 /**
  * Pressable tracks one finger at a time and fires on release. A gesture per tile lets several
  * fingers count at once, each at touch-down.
  */
 const createTileGesture = (participantIndex: number) => {
-  let wasStoppedAtTouchDown = false;
+  const handlers = createTouchHandlers(participantIndex);
   return Gesture.LongPress()
     .runOnJS(true)
     .minDuration(HOLD_DURATION_MS)
-    .onTouchesDown(() => {
-      wasStoppedAtTouchDown = isAthleteStopped(participantIndex);
-      if (wasStoppedAtTouchDown) return;
-      stopAthlete(participantIndex);
-      vibrateForSelection();
-    })
-    .onStart(() => {
-      if (!wasStoppedAtTouchDown) return;
-      reinstateAthlete(participantIndex);
-      vibrateForSelection();
-    });
+    .onTouchesDown(handlers.handleTouchDown)
+    .onStart(handlers.handleHold);
 };
 
 export const AthleteTile = ({ participantIndex, name, label, width, height }: AthleteTileProps) => {

@@ -37,7 +37,7 @@ export const Readout = (props: ReadoutProps) => {
     <View
       accessible
       aria-live={isLive ? 'polite' : undefined}
-      style={isLast && [styles.lastReadout, { minWidth: fontSize * 1.25 }]}
+      style={isLast && [styles.lastReadout, { minWidth: fontSize * valueScale * 1.25 }]}
     >
       <Caption allowFontScaling={false}>{label}</Caption>
       <View
@@ -56,7 +56,7 @@ export const Readout = (props: ReadoutProps) => {
             variant="title"
             tone="muted"
             allowFontScaling={false}
-            style={getDigitStyle(fontSize * 0.36)}
+            style={getDigitStyle(fontSize * 0.32)}
           >
             {suffix}
           </Text>
@@ -99,6 +99,7 @@ export const Readouts = ({
           value={String(repetition.ordinal)}
           suffix={`/${repetition.countInLevel}`}
           fontSize={fontSize}
+          valueScale={0.72}
           testID="shuttle"
         />
       )}

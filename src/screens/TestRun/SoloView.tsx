@@ -11,11 +11,8 @@ import { profileStore } from '@/state/profile';
 import { requestTestStop, resumeTestRun } from '@/state/run/testRun';
 import { layout } from '@/theme/layoutStyles';
 import { usePalette } from '@/theme/useTheme';
+import { useContentWidth } from '@/theme/useWindowSize';
 
-import { LaneDigits } from '../shared/run/LaneDigits';
-import { PhaseBadge } from '../shared/run/PhaseBadge';
-import { ProgressLane } from '../shared/run/ProgressLane';
-import { useContentWidth } from '../shared/run/RunFrame';
 import { Readouts } from './Readouts';
 import { useTestRunStyles } from './TestRunScreen.styles';
 import {
@@ -26,6 +23,9 @@ import {
   usePause,
   type TestRunViewProps,
 } from './testRunView';
+import { LaneDigits } from '../shared/run/LaneDigits';
+import { PhaseBadge } from '../shared/run/PhaseBadge';
+import { ProgressLane } from '../shared/run/ProgressLane';
 
 const NextBeepDigits = ({ run, ...size }: Size & { run: BeepRun }) => (
   <LaneDigits text={useNextBeepText(run)} {...size} />

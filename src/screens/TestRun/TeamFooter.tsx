@@ -12,6 +12,7 @@ import { usePlayback } from '@/state/run/playback';
 import { reinstateAthlete, requestTestStop, resumeTestRun } from '@/state/run/testRun';
 import { layout } from '@/theme/layoutStyles';
 import { usePalette } from '@/theme/useTheme';
+import { useIsCompactHeight } from '@/theme/useWindowSize';
 
 import { useTestRunStyles } from './TestRunScreen.styles';
 import { usePause } from './testRunView';
@@ -24,6 +25,13 @@ export const TeamFooter = ({ run, labels }: { run: BeepRun; labels: string[] }) 
   const undoableStop = usePlayback(({ positionSec }) => findUndoableStop(run, positionSec));
   const [isListOpen, setIsListOpen] = useState(false);
 
+  const isCompact = useIsCompactHeight();
+  const stopProps = {
+    icon: 'stop',
+    label: t('run.stop'),
+    testID: 'stop',
+    onPress: requestTestStop,
+  } as const;
   const actionProps = { numberOfLines: 1, style: styles.footerAction };
 
   const renderAction = () => {
@@ -58,19 +66,17 @@ export const TeamFooter = ({ run, labels }: { run: BeepRun; labels: string[] }) 
 
   return (
     <View style={layout.row}>
-      <Button
-        variant="overlay"
-        icon="stop"
-        label={t('run.stop')}
-        testID="stop"
-        onPress={requestTestStop}
-      />
+      {isCompact ? (
+        <RoundButton size={48} backgroundColor={palette.overlay} {...stopProps} />
+      ) : (
+        <Button variant="overlay" {...stopProps} />
+      )}
       <Text
         variant="small"
         tone="muted"
         numberOfLines={2}
         testID="running-count"
-        style={[layout.fill, layout.centredText]}
+        style={styles.runningCount}
       >
         {t('testRun.running', { count: countRunning(run) })}
       </Text>

@@ -9,9 +9,8 @@ import { createTileLabels } from '@/core/roster/tileLabels';
 import { joinParts } from '@/i18n/format';
 import { profileStore } from '@/state/profile';
 import { usePalette } from '@/theme/useTheme';
+import { useContentWidth } from '@/theme/useWindowSize';
 
-import { useContentWidth } from '../shared/run/RunFrame';
-import { usePositionValue } from '../shared/run/usePositionValue';
 import { AthleteGrid } from './AthleteGrid';
 import { Readout, Readouts } from './Readouts';
 import { TeamFooter } from './TeamFooter';
@@ -24,6 +23,7 @@ import {
   usePause,
   type TestRunViewProps,
 } from './testRunView';
+import { usePositionValue } from '../shared/run/usePositionValue';
 
 const NextBeepReadout = ({ run, ...props }: { run: BeepRun; fontSize: number; color: string }) => {
   const { t } = useTranslation();

@@ -32,5 +32,6 @@ export const useTestRunStyles = createThemedStyles((palette) => ({
   },
   stoppedTile: { borderColor: palette.border, backgroundColor: palette.page },
   tileText: { alignSelf: 'stretch', textAlign: 'center' },
-  footerAction: { maxWidth: '48%' },
+  runningCount: { flex: 1, minWidth: 68, textAlign: 'center' },
+  footerAction: { flexShrink: 1 },
 }));

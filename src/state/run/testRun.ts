@@ -14,7 +14,6 @@ import {
 import { buildBeepTimeline, countFinishedAt } from '@/core/fieldTests/beeps/beepTimeline';
 import type { TestSetup } from '@/core/fieldTests/scoring';
 import { createId } from '@/core/ids';
-
 import { getTestName } from '@/i18n/testText';
 
 import { saveCheckpoint } from '../checkpoints';

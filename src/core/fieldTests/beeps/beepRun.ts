@@ -6,7 +6,7 @@ import { countFinishedAt } from './beepTimeline';
 
 const UNDO_WINDOW_SEC = 5;
 
-export interface AthleteStop {
+interface AthleteStop {
   participantIndex: number;
   finishedCount: number;
   /** The position on the current timeline until which Undo is offered. */

@@ -10,18 +10,30 @@ import { BareInput } from '@/components/ui/Input';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { clampValue } from '@/core/math';
 import { updateRounds } from '@/core/workouts/roundEdits';
 import { validateRound } from '@/core/workouts/validateWorkout';
-import { WORKOUT_LIMITS, type PlanRound } from '@/core/workouts/workout';
+import { ROUND_PHASES, WORKOUT_LIMITS, type PlanRound } from '@/core/workouts/workout';
 import { joinParts } from '@/i18n/format';
 import { useDraft, useDraftStore } from '@/state/draft';
+import { useContentWidth } from '@/theme/useWindowSize';
 
 import { useEditorStyles } from '../EditorScreen.styles';
+import { useRoundMenu } from './useRoundMenu';
 import { DistanceButton } from '../settings/DistanceButton';
 import { DurationButton } from '../wheel/DurationButton';
-import { useRoundMenu } from './useRoundMenu';
 
-const ROUND_PHASES = ['work', 'rest'] as const;
+/** The gutters, the menu, both times and the drag handle. */
+const WIDTH_BESIDE_NAME = 234;
+const MEAN_CHARACTER_WIDTH_EM = 0.48;
+
+/** Sets a long name smaller, so that more of it shows in the row. */
+const getNameFontSize = (name: string, contentWidth: number) =>
+  clampValue(
+    Math.floor((contentWidth - WIDTH_BESIDE_NAME) / (name.length * MEAN_CHARACTER_WIDTH_EM)),
+    12,
+    16,
+  );
 
 interface RoundRowProps {
   roundId: string;
@@ -34,6 +46,7 @@ export const RoundRow = memo(({ roundId, isDragging, onDragStart, focusChain }: 
   const { t } = useTranslation();
   const styles = useEditorStyles();
   const { editRounds, setActiveRound } = useDraftStore();
+  const contentWidth = useContentWidth();
   const openRoundMenu = useRoundMenu();
   const index = useDraft(({ draft }) => draft.rounds.findIndex(({ id }) => id === roundId));
   const round = useDraft(({ draft }) => draft.rounds[index]);
@@ -76,6 +89,7 @@ export const RoundRow = memo(({ roundId, isDragging, onDragStart, focusChain }: 
             placeholder={t('editor.exercise')}
             testID={`exercise-${index + 1}`}
             autoCorrect={false}
+            style={{ fontSize: getNameFontSize(round.exercise, contentWidth) }}
             value={round.exercise}
             onChangeText={(exercise) => updateRound({ exercise })}
             onFocus={() => setActiveRound(roundId)}

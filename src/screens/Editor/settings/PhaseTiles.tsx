@@ -7,6 +7,7 @@ import { joinParts } from '@/i18n/format';
 import { useDraft, useDraftStore } from '@/state/draft';
 import { layout } from '@/theme/layoutStyles';
 
+import { useEditorStyles } from '../EditorScreen.styles';
 import { DurationButton } from '../wheel/DurationButton';
 
 const WorkoutPhaseTile = ({ kind }: { kind: 'warmup' | 'cooldown' }) => {
@@ -44,11 +45,19 @@ const AllRoundsTile = ({ kind }: { kind: 'work' | 'rest' }) => {
   );
 };
 
-export const PhaseTiles = ({ hasWork }: { hasWork: boolean }) => (
-  <View style={layout.wrappingRow}>
-    <WorkoutPhaseTile kind="warmup" />
-    {hasWork && <AllRoundsTile kind="work" />}
-    <AllRoundsTile kind="rest" />
-    <WorkoutPhaseTile kind="cooldown" />
-  </View>
-);
+/** The tiles wrap in pairs, so that a narrow screen gets two rows of two. */
+export const PhaseTiles = ({ hasWork }: { hasWork: boolean }) => {
+  const styles = useEditorStyles();
+  return (
+    <View style={layout.wrappingRow}>
+      <View style={styles.tilePair}>
+        <WorkoutPhaseTile kind="warmup" />
+        {hasWork && <AllRoundsTile kind="work" />}
+      </View>
+      <View style={styles.tilePair}>
+        <AllRoundsTile kind="rest" />
+        <WorkoutPhaseTile kind="cooldown" />
+      </View>
+    </View>
+  );
+};

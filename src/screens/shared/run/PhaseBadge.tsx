@@ -4,8 +4,7 @@ import { Caption } from '@/components/ui/Text';
 import type { PhaseKind } from '@/core/timeline/timeline';
 import { RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/useTheme';
-
-import { useIsCompactHeight } from './RunFrame';
+import { useIsCompactHeight } from '@/theme/useWindowSize';
 
 const LONG_LABEL_LENGTH = 9;
 

@@ -1,13 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MaxTextScaleContext } from '@/components/ui/Text';
 import { keepScreenAwake } from '@/device/keepAwake';
-import { MAX_CONTENT_WIDTH, SPACE } from '@/theme/metrics';
-
-const COMPACT_HEIGHT = 680;
+import { SPACE } from '@/theme/metrics';
+import { useIsCompactHeight } from '@/theme/useWindowSize';
 
 interface RunFrameProps {
   backgroundColor: string;
@@ -18,11 +17,6 @@ interface RunFrameProps {
 }
 
 const styles = StyleSheet.create({ frame: { flex: 1, paddingHorizontal: SPACE.md } });
-
-export const useIsCompactHeight = (): boolean => useWindowDimensions().height < COMPACT_HEIGHT;
-
-export const useContentWidth = (): number =>
-  Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
 
 /** The full-screen frame of both Run screens. It keeps the screen awake while it is mounted. */
 export const RunFrame = ({ backgroundColor, isActive, onBack, children }: RunFrameProps) => {
