@@ -13,6 +13,11 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
+  // Real playback is captured alone, because a starved audio thread drops samples.
+  projects: [
+    { name: 'playback', testMatch: 'playback.spec.ts', workers: 1 },
+    { name: 'screens', testIgnore: 'playback.spec.ts', dependencies: ['playback'] },
+  ],
   use: {
     baseURL: process.env.EXPORT_URL,
     launchOptions: getLaunchOptions(),

@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { decodeCollection, encodeUserData } from '../../support/storageEntries';
 
 const TAB_NAMES = ['Timer', 'Library', 'Tests', 'History', 'Profile'];
-export const GET_READY_SEC = 5;
+const GET_READY_SEC = 5;
 
 /** expo-audio's element is never in the DOM, so the constructor is wrapped to reach it. */
 const TRACK_AUDIO_SCRIPT = `window.Audio = new Proxy(window.Audio, {

@@ -1,6 +1,6 @@
 import { renderTrack } from '@/core/audio/renderTrack';
-import { FIELD_TESTS } from '@/core/fieldTests/definitions';
 import { buildBeepTimeline } from '@/core/fieldTests/beeps/beepTimeline';
+import { FIELD_TESTS } from '@/core/fieldTests/definitions';
 import { buildWorkoutTimeline } from '@/core/timeline/workoutTimeline';
 
 import { buildWorkout, createRounds, FOUR_HOUR_WORKOUT } from '../../support/builders';
