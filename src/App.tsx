@@ -8,8 +8,7 @@ import { ReducedMotionContext, useSystemReducedMotion } from './components/layou
 import { DialogHost } from './components/modals/DialogHost';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RecoveryScreen } from './screens/Recovery/RecoveryScreen';
-import { useAppLifecycle } from './state/appLifecycle';
-import { rescueUnsavedWork } from './state/rescueUnsavedWork';
+import { rescueUnsavedWork, useAppLifecycle } from './state/appLifecycle';
 import { MAX_CONTENT_WIDTH } from './theme/metrics';
 import { createThemedStyles, PaletteContext, useSystemPalette } from './theme/useTheme';
 import { useStartup } from './useStartup';

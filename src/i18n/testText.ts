@@ -54,7 +54,7 @@ export const formatMainFigure = (protocol: ProtocolId, entry: TestEntry) => {
 
 /** Writes a beep test's score as two integers, never as a decimal: "6 · 4". */
 export const formatLevel = (beeps: BeepProtocol, { level, shuttles }: Score): string =>
-  beeps.repetitionName ? `${level} · ${shuttles}` : String(level);
+  beeps.repetitionName ? `${level}\u00a0·\u00a0${shuttles}` : String(level);
 
 /** Describes a beep test's score: "Stage 10 completed · 1,800 m". */
 export const describeLevel = (beeps: BeepProtocol, score: Score): string => {

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { use, useMemo } from 'react';
+import { use, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
@@ -8,6 +8,8 @@ import type { AdSlot } from '@/ads/AdSlot';
 import { ReducedMotionContext } from '@/components/layout/reducedMotion';
 import { RunScreen } from '@/screens/Run/RunScreen';
 import { TestRunScreen } from '@/screens/TestRun/TestRunScreen';
+import { useTestRun } from '@/state/run/testRun';
+import { useWorkoutRun } from '@/state/run/workoutRun';
 import { DARK_PALETTE } from '@/theme/palette';
 import { usePalette } from '@/theme/useTheme';
 
@@ -19,8 +21,18 @@ if (Platform.OS === 'web') enableScreens();
 
 const Root = createNativeStackNavigator<RootRoutes>();
 
+/** Android can recreate the activity while a run plays on, and its screen must then come back. */
+const getInitialState = () => ({
+  routes: [
+    { name: 'Tabs' },
+    ...(useWorkoutRun.getState().isActive ? [{ name: 'Run' }] : []),
+    ...(useTestRun.getState().isActive ? [{ name: 'TestRun' }] : []),
+  ],
+});
+
 export const RootNavigator = ({ adSlot }: { adSlot?: AdSlot }) => {
   const palette = usePalette();
+  const [initialState] = useState(getInitialState);
   const animation = use(ReducedMotionContext) ? 'none' : 'fade';
   const theme = useMemo(
     () => ({
@@ -39,7 +51,11 @@ export const RootNavigator = ({ adSlot }: { adSlot?: AdSlot }) => {
   );
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      initialState={initialState}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Root.Navigator screenOptions={{ headerShown: false, animation, animationDuration: 200 }}>
         <Root.Screen name="Tabs">{() => <TabNavigator adSlot={adSlot} />}</Root.Screen>
         <Root.Screen name="Run" component={RunScreen} />

@@ -35,8 +35,7 @@ export type TabRoutes = Record<TabName, NavigatorScreenParams<StackRoutes> | und
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `timedTest` is set when the run only times a field test, whose form opens afterwards. */
-  Run: { timedTest?: TestSetup };
+  Run: undefined;
   TestRun: undefined;
 };
 

@@ -11,10 +11,10 @@ import {
   resultStore,
   sessionStore,
   workoutStore,
-  type Checkpoint,
 } from './collections';
 import { useStorageStatus } from './persistence/storageStatus';
 import { applyLanguage, profileStore } from './profile';
+import { abortActiveRun, getActiveRecordId } from './run/activeRun';
 
 const STARTUP_STORES = [profileStore, workoutStore, favoriteStore, checkpointStore];
 /** These grow without bound, so they load after the Timer tab is on screen. */
@@ -27,21 +27,31 @@ export const useAppLifecycle = create(() => ({
   resetCount: 0,
 }));
 
-/** Captured before any run can start, so that a live run is never taken for a killed one. */
-let abandonedCheckpoints: Checkpoint[] | undefined;
+/** Android can mount the app again in a process where a run is still playing from the cache. */
+let isCacheSwept = false;
 
 /** Loads what the first screen needs. */
 export const loadStartupData = async (): Promise<void> => {
   await Promise.all(STARTUP_STORES.map((store) => store.hydrateState()));
-  abandonedCheckpoints ??= [...checkpointStore.getItems()];
   await applyLanguage();
-  clearCache();
+  if (!isCacheSwept) clearCache();
+  isCacheSwept = true;
 };
 
+/** Loads the rest, and moves every checkpoint but a live run's into History. */
 export const loadLogbook = async (): Promise<void> => {
   await Promise.all(LOGBOOK_STORES.map((store) => store.hydrateState()));
-  abandonedCheckpoints?.splice(0).forEach(recoverCheckpoint);
+  checkpointStore
+    .getItems()
+    .filter(({ record }) => record.id !== getActiveRecordId())
+    .forEach(recoverCheckpoint);
   useAppLifecycle.setState({ isLogbookLoaded: true });
+};
+
+/** After a render error no screen holds a run or an unsaved result, so they go to History. */
+export const rescueUnsavedWork = (): Promise<void> => {
+  abortActiveRun();
+  return loadLogbook();
 };
 
 export const retryFailedWrites = (): void => ALL_STORES.forEach((store) => store.retryWrite());

@@ -43,7 +43,7 @@ test('acceptance 8: A out at stage 5, B at stage 7 and C finishing rank C, B, A 
   await app.openTab('History');
   await app.tapId('history-entry');
   await expect(app.getById('ranking-row')).toHaveText([
-    /^1C.*21 · 1518\.5/,
+    /^1C.*21\s·\s1518\.5/,
     /^2B.*11\.0/,
     /^3A.*10\.0/,
   ]);
@@ -116,7 +116,7 @@ test('a second tap on a stopped tile changes nothing', async ({ app }) => {
   await tile.tap();
   await app.fastForward(600);
   await tile.tap();
-  await expect(tile).toHaveAccessibleName(/^A, stopped at [45] · /);
+  await expect(tile).toHaveAccessibleName(/^A, stopped at [45]\s·\s/);
 });
 
 test('holding a stopped tile puts the athlete back in, long after Undo has gone', async ({

@@ -7,9 +7,12 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 import { deleteAllData } from '@/state/appLifecycle';
 import { workoutStore } from '@/state/collections';
+import { abortActiveRun } from '@/state/run/activeRun';
 
 import { buildWorkout } from '../support/builders';
 import { AD_TEXT, createFakeAdSlot } from '../support/fakeAdSlot';
+import { audio } from '../support/fakeAudio';
+import { files } from '../support/fakeFileSystem';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -40,6 +43,7 @@ const pressControl = async (element) => {
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  abortActiveRun();
   await deleteAllData();
 });
 
@@ -72,6 +76,13 @@ describe('Run', () => {
 
   test('hides the banner', () => {
     expect(screen.queryByText(AD_TEXT)).toBeNull();
+  });
+
+  test('comes back, with its track, when the app is mounted again in the same process', async () => {
+    screen.unmount();
+    render(<App />);
+    expect(await screen.findByRole('button', { name: 'Pause' })).toBeVisible();
+    expect(files.has(audio.players.at(-1).uri)).toBe(true);
   });
 
   test('keeps the screen awake until it closes', async () => {

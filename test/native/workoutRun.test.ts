@@ -174,7 +174,7 @@ describe('the end of a run', () => {
   });
 
   test('a run that only times a test writes no log', async () => {
-    app.startWorkoutRun(buildWorkout(shortWorkout));
+    app.startWorkoutRun(buildWorkout(shortWorkout), 'cooper', { protocol: 'cooper' });
     await app.playInForeground(12);
     expect((await launchApp()).sessionStore.getItems()).toEqual([]);
   });

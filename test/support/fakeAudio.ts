@@ -4,7 +4,7 @@ import { files } from './fakeFileSystem';
 
 const STATUS_INTERVAL_MS = 500;
 
-export const audio = { players: [], mode: undefined, isCallActive: false };
+export const audio = { players: [], mode: undefined, isCallActive: false, isEnabled: true };
 
 /** Models expo-audio's native players. It is driven by `advance`, and not by JS timers. */
 class FakePlayer {
@@ -16,6 +16,8 @@ class FakePlayer {
   isRegistered = true;
   isReleased = false;
   isStalled = false;
+  /** AVPlayer reports a pause asynchronously. */
+  isPauseSettling = false;
   listeners = new Set();
   msSinceStatus = 0;
 
@@ -25,7 +27,7 @@ class FakePlayer {
 
   /** False while loading or seeking, although nothing has paused the player. */
   get playing() {
-    return this.isPlayRequested && !this.isBuffering;
+    return (this.isPlayRequested || this.isPauseSettling) && !this.isBuffering;
   }
 
   get paused() {
@@ -35,12 +37,14 @@ class FakePlayer {
   play() {
     this.assertNotReleased();
     if (audio.isCallActive && Platform.OS === 'ios') throw new Error('Session activation failed');
-    this.isPlayRequested = true;
+    this.isPlayRequested = audio.isEnabled;
     this.hasAudioFocus = audio.mode.interruptionMode !== 'mixWithOthers';
   }
 
   pause() {
     this.assertNotReleased();
+    this.isPauseSettling = Platform.OS === 'ios' && this.isPlayRequested;
+    void Promise.resolve().then(() => (this.isPauseSettling = false));
     this.isPlayRequested = false;
     this.hasAudioFocus = false;
   }
@@ -110,6 +114,10 @@ export const createAudioPlayer = (source, options) => {
 
 export const setAudioModeAsync = async (mode) => {
   audio.mode = mode;
+};
+
+export const setIsAudioActiveAsync = async (isEnabled) => {
+  audio.isEnabled = isEnabled;
 };
 
 /** Starts a call, and returns a function that ends it. Both platforms then resume by themselves. */

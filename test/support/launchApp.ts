@@ -11,7 +11,7 @@ export const launchApp = async ({ isLogbookLoaded = true } = {}) => {
     '@/state/collections',
     '@/state/persistence/storageStatus',
     '@/state/profile',
-    '@/state/rescueUnsavedWork',
+    '@/state/run/activeRun',
     '@/state/results',
     '@/state/run/playback',
     '@/state/run/testRun',

@@ -78,6 +78,7 @@ export const Sheet = ({ title, onClose, footer, children }: SheetProps) => {
           onResponderRelease={onClose}
         />
         <View
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + SPACE.md }]}
         >

@@ -63,6 +63,7 @@ export const ToastHost = ({ children }: { children: ReactNode }) => {
       {children}
       {toast && (
         <View
+          collapsable={false}
           role="status"
           aria-live="polite"
           style={[layout.row, styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}

@@ -1,4 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACE, TOUCH_SIZE } from '@/theme/metrics';
@@ -34,10 +35,15 @@ const useStyles = createThemedStyles((palette) => ({
 
 /** A themed text input without a frame. */
 export const BareInput = ({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }) => {
+  const { t } = useTranslation();
   const palette = usePalette();
   const styles = useStyles();
   return (
     <TextInput
+      // iOS number pads have no Return key. This adds a toolbar button that acts as one.
+      inputAccessoryViewButtonLabel={t(
+        props.enterKeyHint === 'next' ? 'common.nextField' : 'common.done',
+      )}
       autoComplete="off"
       maxFontSizeMultiplier={2}
       placeholderTextColor={palette.muted}

@@ -1,6 +1,11 @@
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { CJK_PATTERN, CJK_SCALE } from '@/core/text/fitFontSize';
 import { TEXT_VARIANTS } from '@/theme/metrics';
@@ -36,6 +41,9 @@ export const Text = ({ variant = 'body', tone = 'text', style, ...props }: TextP
     <NativeText
       maxFontSizeMultiplier={isDisplay ? Math.min(maxScale, MAX_DISPLAY_SCALE) : maxScale}
       style={isCjk ? getCjkStyle(textStyle) : textStyle}
+      // React Native maps `aria-live` on a View, but not on a Text.
+      {...(Platform.OS === 'android' &&
+        props['aria-live'] && { accessibilityLiveRegion: 'polite' })}
       {...props}
     />
   );

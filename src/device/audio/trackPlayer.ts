@@ -69,7 +69,9 @@ export class TrackPlayer {
   }
 
   canResume(): boolean {
-    return !this.isDisposed() && this.file.isAvailable();
+    if (this.isDisposed() || !this.file.isAvailable()) return false;
+    // A media Stop command unloads Android's player, and play() does not prepare it again.
+    return this.isStarting || this.player.isLoaded || this.player.isBuffering;
   }
 
   play(fromSec = this.reportedSec): void {
@@ -184,7 +186,8 @@ export class TrackPlayer {
   private syncState() {
     if (this.isStarting && this.idlePollCount < START_GRACE_POLLS) return;
     const { player } = this;
-    const isPlaying = player.playing;
+    // On iOS, `playing` can stay true for a moment after pause().
+    const isPlaying = player.playing && !player.paused;
     // `playing` is also false while the player loads or buffers, which is no interruption.
     const isPaused = !isPlaying && player.isLoaded && !player.isBuffering && player.paused;
 

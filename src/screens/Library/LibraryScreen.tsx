@@ -62,6 +62,8 @@ export const LibraryScreen = () => {
       <FlatList
         ref={listRef}
         data={items}
+        // Cards hold no state, and updating them is faster than mounting new ones at each keystroke.
+        keyExtractor={(_, index) => String(index)}
         initialNumToRender={5}
         maxToRenderPerBatch={4}
         windowSize={3}

@@ -55,7 +55,7 @@ export const ExerciseName = ({
     height - (isComing ? CAPTION_HEIGHT : 0) - (distanceText ? DISTANCE_HEIGHT : 0);
   const fontSize = fitFontSize(name, { width, height: nameHeight, maxFontSize: MAX_FONT_SIZE });
   return (
-    <View aria-live="polite" style={styles.exercise}>
+    <View collapsable={false} aria-live="polite" style={styles.exercise}>
       {isComing && <Caption>{t('run.comingUp')}</Caption>}
       <Text
         variant="title"

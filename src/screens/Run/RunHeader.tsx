@@ -54,7 +54,7 @@ export const RunHeader = ({ run, hasSpeech, onStop }: RunHeaderProps) => {
           backgroundColor={palette.overlay}
           onPress={onStop}
         />
-        <View aria-live="polite" style={layout.fill}>
+        <View collapsable={false} aria-live="polite" style={layout.fill}>
           <Text role="heading" variant="strong" numberOfLines={1}>
             {run.plan.name}
           </Text>

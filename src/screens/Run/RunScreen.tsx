@@ -8,7 +8,6 @@ import { Notice } from '@/components/ui/Notice';
 import { getItemAt } from '@/core/arrays';
 import type { WorkoutRun } from '@/core/history/sessionLog';
 import { getPhaseIndexAt } from '@/core/timeline/timeline';
-import type { ScreenProps } from '@/navigation/routes';
 import { resumePlayback, usePlayback } from '@/state/run/playback';
 import { stopWorkoutRun, useWorkoutRun } from '@/state/run/workoutRun';
 import { usePalette } from '@/theme/useTheme';
@@ -93,8 +92,8 @@ const RunContent = ({ run, isTest }: { run: WorkoutRun; isTest: boolean }) => {
   );
 };
 
-export const RunScreen = ({ route: { params } }: ScreenProps<'Run'>) => {
+export const RunScreen = () => {
   const run = useWorkoutRun((state) => state.run);
-  useLeaveWhenEnded(params.timedTest);
-  return run && <RunContent run={run} isTest={params.timedTest !== undefined} />;
+  useLeaveWhenEnded(run?.timedTest);
+  return run && <RunContent run={run} isTest={run.timedTest !== undefined} />;
 };

@@ -27,7 +27,10 @@ export const useLeaveWhenEnded = (timedTest: TestSetup | undefined): void => {
       navigation.goBack();
     } else if (timedTest) {
       const params = { setup: timedTest, initialTexts: getSplitTexts(timedTest, log) };
-      navigation.popTo('Tabs', { screen: 'TestsTab', params: { screen: 'ResultForm', params } });
+      navigation.popTo('Tabs', {
+        screen: 'TestsTab',
+        params: { screen: 'ResultForm', params, initial: false },
+      });
     } else {
       const params = { sessionId: log.id };
       navigation.popTo('Tabs', {

@@ -37,13 +37,17 @@ export const TestRunScreen = () => {
   const { run, isActive, hasResult } = useTestRun();
   const resultId = hasResult ? run?.resultId : undefined;
 
+  // On iOS, a tap that slides across the team grid would start the back swipe.
+  const gestureEnabled = run?.setup.mode !== 'team';
+  useEffect(() => navigation.setOptions({ gestureEnabled }), [navigation, gestureEnabled]);
+
   useEffect(() => {
     if (isActive) return;
     if (resultId === undefined) navigation.goBack();
     else
       navigation.popTo('Tabs', {
         screen: 'TestsTab',
-        params: { screen: 'TestResult', params: { resultId } },
+        params: { screen: 'TestResult', params: { resultId }, initial: false },
       });
   }, [isActive, resultId, navigation]);
 

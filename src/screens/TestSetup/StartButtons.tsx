@@ -31,8 +31,8 @@ export const StartButtons = ({ protocol, mode, validateSetup }: StartButtonsProp
       startTestRun(setup, beeps);
       navigation.navigate('TestRun');
     } else if (timerPlan) {
-      startWorkoutRun(timerPlan);
-      navigation.navigate('Run', { timedTest: setup });
+      startWorkoutRun(timerPlan, protocol, setup);
+      navigation.navigate('Run');
     }
   };
 

@@ -9,6 +9,6 @@ export const useStartWorkout = () => {
   return (plan: WorkoutPlan, workoutId: string) => {
     Keyboard.dismiss();
     startWorkoutRun(plan, workoutId);
-    navigation.navigate('Run', {});
+    navigation.navigate('Run');
   };
 };

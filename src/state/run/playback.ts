@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 
 import { countSignalsReached, hasReached, type Timeline } from '@/core/timeline/timeline';
-import { configureAudioSession, openTrackPlayer } from '@/device/audio/openTrackPlayer';
+import { abandonAudioFocus, configureAudioSession } from '@/device/audio/audioSession';
+import { openTrackPlayer } from '@/device/audio/openTrackPlayer';
 import { InsufficientSpaceError } from '@/device/audio/trackFile';
 import type { PlayerState, TrackPlayer } from '@/device/audio/trackPlayer';
 import { vibrateForSound } from '@/device/haptics';
@@ -18,8 +19,9 @@ interface PlaybackRun {
   title: string;
   /** Called for every report of the player, including while the screen is locked. */
   onReport: (status: PlaybackStatus, positionSec: number) => void;
-  /** Called once per second of playback, and whenever playback stops. */
+  /** Called once per `checkpointIntervalSec` of playback, and whenever playback stops. */
   onCheckpoint: (positionSec: number) => void;
+  checkpointIntervalSec: number;
 }
 
 interface PlaybackState {
@@ -67,7 +69,8 @@ const handleReport = (status: PlaybackStatus, positionSec: number) => {
   const run = activeRun;
   if (!run) return;
   const isCheckpointDue =
-    status !== usePlayback.getState().status || Math.abs(positionSec - checkpointSec) >= 1;
+    status !== usePlayback.getState().status ||
+    Math.abs(positionSec - checkpointSec) >= run.checkpointIntervalSec;
   usePlayback.setState({ status });
   publishPosition(run, player?.getPositionSec() ?? positionSec);
   if (status === 'playing') requestFrame();
@@ -112,8 +115,11 @@ export const startPlayback = (run: PlaybackRun): void => {
 };
 
 export const stopPlayback = (): void => {
+  // A run that has reached its end is left to play its finish sound.
+  if (!activeRun) return;
   activeRun = undefined;
   releasePlayer();
+  abandonAudioFocus();
 };
 
 export const readPositionSec = (): number =>

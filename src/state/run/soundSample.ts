@@ -1,5 +1,6 @@
 import type { SoundName } from '@/core/audio/sounds';
-import { configureAudioSession, openTrackPlayer } from '@/device/audio/openTrackPlayer';
+import { configureAudioSession } from '@/device/audio/audioSession';
+import { openTrackPlayer } from '@/device/audio/openTrackPlayer';
 
 import { profileStore } from '../profile';
 

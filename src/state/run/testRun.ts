@@ -89,6 +89,7 @@ const playRun = (run: BeepRun) => {
     title,
     onReport: handleReport,
     onCheckpoint: checkpointRun,
+    checkpointIntervalSec: 1,
   });
 };
 

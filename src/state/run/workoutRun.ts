@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import type { TestSetup } from '@/core/fieldTests/scoring';
 import { buildSessionLog, type SessionLog, type WorkoutRun } from '@/core/history/sessionLog';
 import { createId } from '@/core/ids';
 import { extendLastRange, openRange } from '@/core/timeline/playedRanges';
@@ -17,9 +18,12 @@ import {
   type PlaybackStatus,
 } from './playback';
 
+/** A checkpoint rewrites the whole log, so a workout with many phases writes them less often. */
+const PHASES_PER_CHECKPOINT_SEC = 100;
+
 interface ActiveRun extends WorkoutRun {
-  /** False for a run that only times a field test. */
-  isLogged: boolean;
+  /** Set if the run only times a field test. It then writes no log, and the test's form follows. */
+  timedTest?: TestSetup;
   announcer: ReturnType<typeof createAnnouncer>;
 }
 
@@ -43,7 +47,7 @@ const buildLogAt = (run: ActiveRun, positionSec: number) =>
 
 const endRun = (run: ActiveRun, positionSec: number) => {
   const log = buildLogAt(run, positionSec);
-  if (log && run.isLogged) commitToHistory({ kind: 'session', record: log });
+  if (log && !run.timedTest) commitToHistory({ kind: 'session', record: log });
   run.announcer.cancelSpeech();
   useWorkoutRun.setState({ isActive: false, log });
 };
@@ -52,27 +56,30 @@ const handleReport = (status: PlaybackStatus, positionSec: number) => {
   const run = getActiveRun();
   if (!run) return;
   if (status === 'finished') endRun(run, positionSec);
-  if (status === 'playing' && run.isLogged) run.announcer.announceAt(positionSec);
+  if (status === 'playing' && !run.timedTest) run.announcer.announceAt(positionSec);
 };
 
 const checkpointRun = (positionSec: number) => {
   const run = getActiveRun();
-  const log = run?.isLogged && buildLogAt(run, positionSec);
+  const log = run && !run.timedTest && buildLogAt(run, positionSec);
   if (log) saveCheckpoint({ kind: 'session', record: log });
 };
 
-/** Starts a run. Without a `workoutId` it only times a field test, and writes no log. */
-export const startWorkoutRun = (source: WorkoutPlan, workoutId?: string): void => {
+export const startWorkoutRun = (
+  source: WorkoutPlan,
+  workoutId: string,
+  timedTest?: TestSetup,
+): void => {
   const plan = workoutPlanSchema.parse(source);
   const timeline = buildWorkoutTimeline(plan, Math.floor(Math.random() * 2 ** 32));
   const run: ActiveRun = {
     id: createId(),
-    workoutId: workoutId ?? '',
+    workoutId,
     startedAt: new Date().toISOString(),
     plan,
     timeline,
     playedRanges: openRange([], 0),
-    isLogged: workoutId !== undefined,
+    timedTest,
     announcer: createAnnouncer(plan, timeline),
   };
   useWorkoutRun.setState({ run, isActive: true, log: undefined });
@@ -81,6 +88,7 @@ export const startWorkoutRun = (source: WorkoutPlan, workoutId?: string): void =
     title: plan.name,
     onReport: handleReport,
     onCheckpoint: checkpointRun,
+    checkpointIntervalSec: Math.ceil(timeline.phases.length / PHASES_PER_CHECKPOINT_SEC),
   });
 };
 

@@ -97,6 +97,7 @@ export const WheelColumn = ({ ref, label, unit, color, value, onChange }: WheelC
         ref={setList}
         data={VALUES}
         extraData={value}
+        importantForAccessibility="no-hide-descendants"
         initialNumToRender={VALUES.length}
         removeClippedSubviews={false}
         snapToInterval={WHEEL_ROW_HEIGHT}

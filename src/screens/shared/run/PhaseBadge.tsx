@@ -16,7 +16,11 @@ export const PhaseBadge = ({ kind, label }: { kind: PhaseKind; label: string }) 
   const palette = usePalette();
   const isSmall = useIsCompactHeight() || label.length > LONG_LABEL_LENGTH;
   return (
-    <View aria-live="polite" style={[styles.badge, { backgroundColor: palette.phases[kind].text }]}>
+    <View
+      collapsable={false}
+      aria-live="polite"
+      style={[styles.badge, { backgroundColor: palette.phases[kind].text }]}
+    >
       <Caption variant={isSmall ? 'figure' : 'heading'} tone="page" testID="phase">
         {label}
       </Caption>

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -29,8 +29,13 @@ export const ProgressLane = memo(({ width, height, color, getFill }: ProgressLan
     strokeWidth: LANE_STROKE_WIDTH,
     cornerRatio: 0.37,
   });
-  const fill = usePositionValue(getFill);
-  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: length * (1 - fill.get()) }));
+  // Android redraws the whole SVG for each change, so the offset moves in half-pixel steps.
+  const getOffset = useCallback(
+    (positionSec: number) => Math.round(2 * length * (1 - getFill(positionSec))) / 2,
+    [length, getFill],
+  );
+  const offset = usePositionValue(getOffset);
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: offset.get() }));
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width={width} height={height} fill="none">
