@@ -25,7 +25,10 @@ export const getFigureLabel = (protocol: ProtocolId, figureId: FigureId): string
 
 export const formatFigureValue = ({ id, value }: Figure): string => {
   if (value === undefined) return NO_VALUE;
-  return id === 'runTime' ? formatClock(value) : formatNumber(value, FIGURE_FORMATS[id].digits);
+  const text = formatNumber(value, FIGURE_FORMATS[id].digits);
+  if (id !== 'runTime') return text;
+  const tenths = Number.isInteger(value) ? '' : text.slice(-2);
+  return formatClock(Math.floor(value)) + tenths;
 };
 
 /** A running time is shown as m:ss, although it is stored and compared in seconds. */

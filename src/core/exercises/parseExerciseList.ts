@@ -3,15 +3,16 @@ import { hasListMarker, stripListMarker } from '../text/listMarkers';
 import { isExerciseTooLong } from '../workouts/validateWorkout';
 import { WORKOUT_LIMITS } from '../workouts/workout';
 
-const MAX_TEXT_LENGTH = 50_000;
+const MAX_TEXT_LENGTH = 20_000;
+const HEADING = /[:：]$|^#+\s/;
 
 // A comma between digits is part of a number ("1,5 km"); one inside brackets is part of the name.
 const INLINE_SEPARATOR = /(?:[;；、，\t•]|(?<!\d),|,(?!\d))(?![^()]{0,40}\))/;
 
 export interface ExerciseList {
   names: string[];
-  /** A first line that introduces the list, and is not a name. */
-  title?: string;
+  /** The title and headings, which are not names. */
+  skippedLines: string[];
   error?: 'textTooLong' | 'tooManyNames' | 'nameTooLong';
 }
 
@@ -35,7 +36,8 @@ const normalizeNumbering = (lines: string[]) => {
 
 const isTitleLine = (line: string, followingLines: string[]) =>
   followingLines.length > 0 &&
-  (/[:：]$|^#+\s/.test(line) || (!hasListMarker(line) && followingLines.every(hasListMarker)));
+  !hasListMarker(line) &&
+  followingLines.every((other) => hasListMarker(other) || HEADING.test(other));
 
 const findError = (names: string[]) => {
   if (names.length > WORKOUT_LIMITS.maxRounds) return 'tooManyNames';
@@ -44,7 +46,7 @@ const findError = (names: string[]) => {
 
 /** Reads pasted names: one per line, or separated by commas or semicolons. */
 export const parseExerciseList = (text: string): ExerciseList => {
-  if (text.length > MAX_TEXT_LENGTH) return { names: [], error: 'textTooLong' };
+  if (text.length > MAX_TEXT_LENGTH) return { names: [], skippedLines: [], error: 'textTooLong' };
 
   const lines = normalizeNumbering(
     splitLines(text)
@@ -52,14 +54,18 @@ export const parseExerciseList = (text: string): ExerciseList => {
       .filter(hasContent),
   );
   const [firstLine = '', ...followingLines] = lines;
-  const title = isTitleLine(firstLine, followingLines) ? firstLine : undefined;
-  const nameLines = title === undefined ? lines : followingLines;
+  const bodyLines = isTitleLine(firstLine, followingLines) ? followingLines : lines;
+  const nameLines = bodyLines.filter((line) => !HEADING.test(line));
+  const skippedLines = lines.filter((line) => !nameLines.includes(line));
+
+  // A bare number in a spreadsheet row is a count of repetitions.
+  const isCountCell = (cell: string) => /^\d+$/.test(cell) && text.includes('\t');
 
   // In a bulleted or numbered list each line is one name, commas included: "1. Jab, cross".
   const isMarkedList = nameLines.length > 1 && nameLines.every(hasListMarker);
   const names = nameLines
     .flatMap((line) => (isMarkedList ? [line] : line.split(INLINE_SEPARATOR)))
     .map(cleanName)
-    .filter(hasContent);
-  return { names, title, error: findError(names) };
+    .filter((name) => hasContent(name) && !isCountCell(name));
+  return { names, skippedLines, error: findError(names) };
 };

@@ -13,7 +13,7 @@ export const removeAthleteName = (result: TestResult, athleteId: string): TestRe
 });
 
 /**
- * Fills in a sex or age that was unknown on the day, so that the entry can be rated. Known details
+ * Fills in details that were unknown on the day, so that the entry can be rated. Known details
  * are never overwritten. Returns only the results that changed.
  */
 export const fillMissingDetails = (
@@ -27,7 +27,9 @@ export const fillMissingDetails = (
     const athlete = athletesById.get(entry.athleteId);
     const sex = entry.sex ?? athlete?.sex;
     const age = entry.age ?? getAgeOn(date, athlete?.birthYear);
-    return sex === entry.sex && age === entry.age ? entry : { ...entry, sex, age };
+    const weightKg = entry.weightKg ?? athlete?.weightKg;
+    const isUnchanged = sex === entry.sex && age === entry.age && weightKg === entry.weightKg;
+    return isUnchanged ? entry : { ...entry, sex, age, weightKg };
   };
 
   return results.flatMap((result) => {

@@ -13,7 +13,7 @@ export const FIGURE_FORMATS = {
   vo2max: { unit: 'vo2', digits: 1 },
   vift: { unit: 'kmh', digits: 1 },
   distance: { unit: 'm', digits: 0 },
-  runTime: { unit: 's', digits: 0 },
+  runTime: { unit: 's', digits: 1 },
   time: { unit: 's', digits: 2 },
   holdTime: { unit: 's', digits: 1 },
   meanTime: { unit: 's', digits: 2 },

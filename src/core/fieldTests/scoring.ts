@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { getItemAt } from '../arrays';
 import { roundToDigits } from '../math';
 import { rateBenchmark, type Rating } from './bands';
@@ -31,7 +33,9 @@ export const rateEntry = (protocol: ProtocolId, entry: TestEntry): Rating | unde
 };
 
 export const getAgeOn = (date: Date, birthYear: number | undefined) =>
-  birthYear === undefined ? undefined : date.getFullYear() - birthYear;
+  birthYear === undefined || birthYear > date.getFullYear()
+    ? undefined
+    : date.getFullYear() - birthYear;
 
 const scoreEntry = (protocol: ProtocolId, previous: TestEntry): TestEntry => {
   const { masKmh, vo2max, band, rank, ...entry } = previous;
@@ -103,6 +107,18 @@ export const correctEntry = (
     result,
     result.entries.map((entry, index) => (index === entryIndex ? { ...entry, ...changes } : entry)),
   );
+
+/** Moves a result to another day. Ages follow its year, and with them the estimates and bands. */
+export const changeResultDate = (result: TestResult, date: Date): TestResult => {
+  if (isSameDay(result.date, date)) return result;
+  const previousYear = new Date(result.date).getFullYear();
+  return replaceEntries(
+    { ...result, date: date.toISOString() },
+    result.entries.map((entry) =>
+      entry.age === undefined ? entry : { ...entry, age: getAgeOn(date, previousYear - entry.age) },
+    ),
+  );
+};
 
 export const countPresent = ({ entries }: TestResult): number =>
   entries.filter((entry) => entry.status !== 'absent').length;

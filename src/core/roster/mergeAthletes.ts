@@ -8,6 +8,19 @@ type PastedAthlete = Omit<Athlete, 'id'>;
 
 const getIdentityKey = ({ name, group }: PastedAthlete) => `${foldText(group)}\n${foldText(name)}`;
 
+/** Returns the stored group that holds most of the names, so a class pasted again rejoins it. */
+export const findMatchingGroup = (
+  stored: readonly Athlete[],
+  names: string[],
+): string | undefined => {
+  const nameKeys = new Set(names.map(foldText));
+  const matches = stored.filter(({ name }) => nameKeys.has(foldText(name)));
+  const groups = [...groupItems(matches, ({ group }) => group)].sort(
+    (left, right) => right[1].length - left[1].length,
+  );
+  return groups.find(([, members]) => members.length > 1 && members.length * 2 > names.length)?.[0];
+};
+
 /**
  * Matches pasted athletes to stored ones by name and group. Each stored athlete matches once, so
  * a name listed twice stays two people. A match keeps its id and takes the pasted details.

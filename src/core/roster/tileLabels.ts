@@ -10,7 +10,9 @@ const isInCapitals = (word: string) =>
 const putGivenNameFirst = (name: string) => {
   const words = name.split(' ');
   const givenIndex = words.findIndex((word) => !isInCapitals(word) && /\p{L}/u.test(word));
-  return givenIndex > 0
+  // Two capitals alone are more likely initials, as in "TJ Vornay".
+  const isSurnameFirst = givenIndex > 0 && words.slice(0, givenIndex).join('').length > 2;
+  return isSurnameFirst
     ? [...words.slice(givenIndex), ...words.slice(0, givenIndex)].join(' ')
     : name;
 };

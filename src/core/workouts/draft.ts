@@ -16,8 +16,15 @@ import { normalizeSpaces } from '../text/characters';
 export interface Draft extends Workout {
   /** Rounds removed by lowering the round count. Raising it again restores their names. */
   spareRounds: Round[];
+  /** The last round, as it was when the round count last changed. */
+  roundBeforeSpares?: Round;
   pyramid: PyramidSettings;
 }
+
+const hasSameTiming = (left: RoundTiming, right: RoundTiming) =>
+  left.workSec === right.workSec &&
+  left.restSec === right.restSec &&
+  left.distanceM === right.distanceM;
 
 export const NEW_WORKOUT_FORMAT: WorkoutFormat = 'intervals';
 
@@ -41,7 +48,12 @@ export const createDefaultWorkout = (name: string): Workout => {
   });
 };
 
-export const convertDraftToWorkout = ({ spareRounds, pyramid, ...workout }: Draft): Workout => ({
+export const convertDraftToWorkout = ({
+  spareRounds,
+  roundBeforeSpares,
+  pyramid,
+  ...workout
+}: Draft): Workout => ({
   ...workout,
   name: normalizeSpaces(workout.name),
   rounds: workout.rounds.map(({ id, exercise, workSec, restSec, distanceM }) => ({
@@ -53,15 +65,27 @@ export const convertDraftToWorkout = ({ spareRounds, pyramid, ...workout }: Draf
   })),
 });
 
-/** An added round inherits the last round's timing, and a spare round's name if there is one. */
+/**
+ * A new round inherits the last round's timing. A spare round comes back with its own timing,
+ * unless the last round's timing has been changed since it was removed.
+ */
 export const setRoundCount = (draft: Draft, roundCount: number): Draft => {
   const lastRound = getItemAt(draft.rounds, draft.rounds.length - 1);
-  const knownRounds = [...draft.rounds, ...draft.spareRounds];
-  const rounds = createRange(roundCount).map((index) => {
-    const { id, exercise } = knownRounds[index] ?? { id: createId(), exercise: '' };
-    return draft.rounds[index] ?? { ...lastRound, id, exercise };
-  });
-  return { ...draft, rounds, spareRounds: knownRounds.slice(roundCount) };
+  const isSpareTimingCurrent = hasSameTiming(lastRound, draft.roundBeforeSpares ?? lastRound);
+  const spareRounds = isSpareTimingCurrent
+    ? draft.spareRounds
+    : draft.spareRounds.map(({ id, exercise }) => ({ ...lastRound, id, exercise }));
+  const knownRounds = [...draft.rounds, ...spareRounds];
+  const rounds = createRange(roundCount).map(
+    (index) =>
+      knownRounds[index] ?? { ...(spareRounds.at(-1) ?? lastRound), id: createId(), exercise: '' },
+  );
+  return {
+    ...draft,
+    rounds,
+    spareRounds: knownRounds.slice(roundCount),
+    roundBeforeSpares: rounds.at(-1),
+  };
 };
 
 const replaceTimings = (draft: Draft, timings: RoundTiming[]): Draft => {
@@ -91,10 +115,9 @@ export const restoreFormat = (draft: Draft, { format, sets, pyramid, rounds }: D
 /** True if a change of format would overwrite times that the user has set. */
 export const hasCustomTimes = ({ format, rounds }: Draft): boolean => {
   const { timings } = FORMAT_DEFAULTS[format];
-  return rounds.some((round, index) => {
-    const { workSec, restSec, distanceM } = getItemAt(timings, index % timings.length);
-    return round.workSec !== workSec || round.restSec !== restSec || round.distanceM !== distanceM;
-  });
+  return rounds.some(
+    (round, index) => !hasSameTiming(round, getItemAt(timings, index % timings.length)),
+  );
 };
 
 /** Stores the settings and, if they are valid, regenerates the rounds from them. */

@@ -7,6 +7,8 @@ test.each([
   'Burpee, 400 m run, Push-up',
   'Burpee,400 m run,Push-up,',
   'Burpee; 400 m run; Push-up',
+  'Burpee\t10\n400 m run\t1\nPush-up\t12',
+  'Warm-up:\n- Burpee\nMain:\n- 400 m run\n- Push-up',
   'Burpee\t400 m run\tPush-up',
   'Burpee、400 m run、Push-up',
   '\uFEFF1. Burpee\r\n\r\n2) 400 m run\r\n3 - Push-up\r\n',

@@ -42,6 +42,12 @@ test('an absent athlete has a status and no score', () => {
   });
 });
 
+test('a 2 km time shows its tenths', () => {
+  expect(createSoloSummary(buildSoloResult('run-2km', { minutes: '8', seconds: '5,6' }))).toContain(
+    '8:05.6',
+  );
+});
+
 test('a solo result is shared as readable lines', () => {
   expect(createSoloSummary(buildSoloResult('half-cooper', { value: '1500' })).split('\n')).toEqual([
     'Half-Cooper · 8 Jan 2027',

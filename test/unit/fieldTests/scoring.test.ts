@@ -1,6 +1,6 @@
 import { fillMissingDetails, removeAthleteName } from '@/core/fieldTests/athleteResults';
 import { FIELD_TESTS } from '@/core/fieldTests/definitions';
-import { correctEntry } from '@/core/fieldTests/scoring';
+import { changeResultDate, correctEntry } from '@/core/fieldTests/scoring';
 import { getTrainingPaces } from '@/core/paces';
 
 import { buildSoloResult, buildTeamResult } from '../../support/builders';
@@ -71,6 +71,14 @@ test('training paces are 70–120 % of the aerobic speed', () => {
       secPer100M: matchValue(sec),
     })),
   );
+});
+
+test('moving a result to the year before applies the formula for that age', () => {
+  const result = changeResultDate(
+    buildSoloResult('leger', { level: '10' }, { age: 20 }),
+    new Date(2026, 5, 1),
+  );
+  expect(result.entries[0]).toMatchObject({ age: 19, vo2max: 49.3 });
 });
 
 describe('ranking', () => {

@@ -58,6 +58,7 @@ test.each([
 test.each([
   NAMES.join(', '),
   NAMES.join('; '),
+  `Girls:\n${NAMES[0]}\nBoys:\n${NAMES[1]}\n${NAMES[2]}\nPage 1 of 1`,
   ['```', ...NAMES, '```'].join('\n'),
   ['Source: school office', ...NAMES].join('\n'),
   `Class 7b\n${NAMES.join('\n')}\nTotal: 3`,
@@ -79,6 +80,7 @@ test.each([
 
 test.each([
   'Léa De Brival f 2014\nTiméo Vornay m 2013\nJette Öllbrück f 2014',
+  'Léa De Brival F 09/04/2014\nTiméo Vornay M 2013-11-21\nJette Öllbrück F 30.1.2014',
   'Léa De Brival - F - 2014\nTiméo Vornay - M - 2013\nJette Öllbrück - F - 2014',
   'Autumn fitness\n\nLéa De Brival,f,2014\nTiméo Vornay,m,2013\nJette Öllbrück,f,2014\nTotal,3,',
 ])('%j gives names and details', (text) => {
@@ -93,6 +95,20 @@ test('a first pupil without details is not taken for a title', () => {
   expect(describeAthletes('Léa De Brival\nTiméo Vornay,m,2013\nJette Öllbrück,f,2014')[0]).toBe(
     'Léa De Brival',
   );
+});
+
+test('a surname that is also a title word is kept', () => {
+  expect(describeAthletes('Noor List\nLéa Vornay\nTiméo Vornay')[0]).toBe('Noor List');
+});
+
+test('a comma-separated list may wrap over several lines', () => {
+  expect(describeAthletes('Léa, Timéo, Jette,\nNoor, Ugo')).toEqual([
+    'Léa',
+    'Timéo',
+    'Jette',
+    'Noor',
+    'Ugo',
+  ]);
 });
 
 test('names that all contain digits are kept', () => {

@@ -54,6 +54,7 @@ test.each([
     ['DE BRIVAL Léa', 'VORNAY Timéo'],
     ['Léa', 'Timéo'],
   ],
+  [['TJ Vornay'], ['TJ']],
 ])('the tiles of %j read %j', (names, expected) => {
   expect(createTileLabels(names)).toEqual(expected);
 });

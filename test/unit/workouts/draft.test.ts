@@ -112,6 +112,16 @@ describe('rounds', () => {
     ).toBe('ABCDE');
   });
 
+  test('a round that comes back keeps its own times', () => {
+    const pyramid = setFormat(createNamedDraft('A'), 'pyramid');
+    expect(setRoundCount(setRoundCount(pyramid, 4), 7).rounds).toEqual(pyramid.rounds);
+  });
+
+  test('a round that comes back after a change of format takes the new times', () => {
+    const circuit = setFormat(setRoundCount(createNamedDraft('ABCDEFGH'), 2), 'circuit');
+    expect(setRoundCount(circuit, 8).rounds[7]).toMatchObject({ exercise: 'H', workSec: 40 });
+  });
+
   test('a new round inherits the times of the last', () => {
     const draft = createDraft(
       buildWorkout({

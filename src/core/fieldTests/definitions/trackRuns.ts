@@ -1,7 +1,7 @@
 import { roundToDigits } from '../../math';
 import { getVo2maxBenchmark } from '../bands';
 import { TRACK_COURSE } from '../courses';
-import type { FieldTest } from '../fieldTest';
+import { FIGURE_FORMATS, type FieldTest } from '../fieldTest';
 import {
   createValueForm,
   isFieldBlank,
@@ -56,7 +56,9 @@ const runTimeForm: ScoreForm = {
     const seconds = isFieldBlank(texts, secondsField) ? 0 : parseField(texts, secondsField);
     if (minutes === undefined) return rejectField(minutesField);
     if (seconds === undefined) return rejectField(secondsField);
-    return { score: createRawScore(minutes * 60 + seconds) };
+    return {
+      score: createRawScore(roundToDigits(minutes * 60 + seconds, FIGURE_FORMATS.runTime.digits)),
+    };
   },
   getFieldValues: ({ rawValue }) => ({
     minutes: Math.floor(rawValue / 60),

@@ -57,9 +57,32 @@ const countTitleRows = (rows: string[][], isFirstRowSetApart: boolean) => {
   );
 };
 
+const hasRepeatedCell = (rows: string[][]) =>
+  rows.some(
+    (row, index) =>
+      index > 0 && row.some((cell, column) => cell !== '' && cell === rows[index - 1]?.[column]),
+  );
+
+/** Finds totals, and subheadings or page footers among the rows: "Boys:", "Class 7b", "Page 2". */
+const findNonDataRows = (rows: string[][]) => {
+  const headingRows = rows.filter((row) => {
+    const [firstCell = '', ...otherCells] = listFilledCells(row).map(stripListMarker);
+    return (
+      /[:：]/.test(firstCell) ||
+      (otherCells.length === 0 && /\d/.test(firstCell) && hasTitleWord(firstCell))
+    );
+  });
+  const areHeadingsRare = headingRows.length * 2 <= rows.length;
+  return rows.filter(
+    (row) => isTotalLine(joinCells(row)) || (areHeadingsRare && headingRows.includes(row)),
+  );
+};
+
 /** "Léa, Timéo, Jette" lists three people, whereas "De Brival, Léa" is one. */
-const expandInlineList = (rows: string[][]) => {
-  const cells = rows.length === 1 ? rows.flatMap(listFilledCells) : [];
+const expandInlineList = (rows: string[][], isFromSpreadsheet: boolean) => {
+  const isWrappedList =
+    !isFromSpreadsheet && listFilledCells(rows[0] ?? []).length >= 3 && !hasRepeatedCell(rows);
+  const cells = rows.length === 1 || isWrappedList ? rows.flatMap(listFilledCells) : [];
   const minCellCount = cells.every((cell) => cell.includes(' ')) ? 2 : 3;
   return cells.length >= minCellCount && cells.every(isNameLike)
     ? cells.map((cell) => [cell])
@@ -80,16 +103,16 @@ export const readTable = (text: string): ClassTable | undefined => {
   const isFirstRowSetApart = !hasContent(allLines[allLines.findIndex(hasContent) + 1] ?? '');
   const titleCount = headerRow ? headerIndex : countTitleRows(allRows, isFirstRowSetApart);
   const bodyRows = allRows.slice(titleCount).filter((row) => row.join() !== headerRow?.join());
-  const totalRows = bodyRows.filter((row) => isTotalLine(joinCells(row)));
-  const dataRows = bodyRows.filter((row) => !totalRows.includes(row));
+  const nonDataRows = findNonDataRows(bodyRows);
+  const dataRows = bodyRows.filter((row) => !nonDataRows.includes(row));
   // A single heading, such as "Names", says nothing about the columns beneath it.
   const header = headerRow && listFilledCells(headerRow).length > 1 ? headerRow : undefined;
-  const rows = header ? dataRows : expandInlineList(dataRows);
+  const rows = header ? dataRows : expandInlineList(dataRows, text.includes('\t'));
   if (rows.length > MAX_CLASS_LIST_ROWS) return undefined;
   return {
     header,
     rows,
-    skippedLines: [...allRows.slice(0, titleCount), ...totalRows].map(joinCells),
+    skippedLines: [...allRows.slice(0, titleCount), ...nonDataRows].map(joinCells),
   };
 };
 

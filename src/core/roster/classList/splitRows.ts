@@ -6,7 +6,8 @@ import { stripListMarker } from '../../text/listMarkers';
 const DELIMITERS = ['\t', ';', '|', ',', '、', '，', ' - ', ' – '];
 
 /** A line of a message, such as "Léa De Brival f 2014" or "Léa De Brival (2014)". */
-const SPACED_ROW = /^(\D{1,60}?)(?: ([mfwvkh]))? \(?((?:19|20)\d\d)\)?(?: ([mfwvkh]))?$/i;
+const SPACED_ROW =
+  /^(\D{1,60}?)(?: ([mfwvkh]))? \(?((?:\d\d?[./-]){0,2}(?:19|20)\d\d(?:-\d\d){0,2})\)?(?: ([mfwvkh]))?$/i;
 
 const splitAtSpaces = (line: string) => {
   const [, name, sexBefore, year = '', sexAfter] = SPACED_ROW.exec(stripListMarker(line)) ?? [];

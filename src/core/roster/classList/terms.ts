@@ -38,10 +38,14 @@ export const findHeaderRole = (cell: string): ColumnRole | undefined =>
 export const isNameRole = (role: ColumnRole | undefined): boolean =>
   role === 'name' || role === 'givenName' || role === 'surname';
 
+/** A capitalised title word counts only at the start, because "List" and "Team" are surnames too. */
 export const hasTitleWord = (text: string): boolean =>
-  foldText(text)
+  text
     .split(' ')
-    .some((word) => TITLE_WORDS.has(word));
+    .some(
+      (word, index) =>
+        TITLE_WORDS.has(foldText(word)) && (index === 0 || word === word.toLowerCase()),
+    );
 
 /** Matches "Total: 28" and "28 pupils". */
 export const isTotalLine = (text: string): boolean => {
