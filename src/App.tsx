@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AdSlot } from './ads/AdSlot';
 import { ReducedMotionContext, useSystemReducedMotion } from './components/layout/reducedMotion';
 import { DialogHost } from './components/modals/DialogHost';
+import { DoubleTapGuard } from './components/ui/DoubleTapGuard';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RecoveryScreen } from './screens/Recovery/RecoveryScreen';
 import { rescueUnsavedWork, useAppLifecycle } from './state/appLifecycle';
@@ -40,6 +41,7 @@ const AppContent = ({ adSlot }: AppProps) => {
           </ErrorBoundary>
         )}
       </View>
+      <DoubleTapGuard />
     </SafeAreaProvider>
   );
 };

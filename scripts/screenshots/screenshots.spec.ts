@@ -1,3 +1,5 @@
+import { createSampleData } from '../../dev/sampleData';
+import { AppDriver } from '../../test/browser/support/appDriver';
 import { test } from '../../test/browser/support/fixtures';
 import { tourScreens } from '../../test/browser/support/screenTour';
 
@@ -20,6 +22,15 @@ for (const language of ['en', 'de', 'ja']) {
             await page.screenshot({ path: `output/screenshots/${variant}/${name}.png` });
           }),
         );
+
+        // Apart from the tour, because the `app` fixture fails on the error that React logs.
+        test(`${variant} recovery`, async ({ page }) => {
+          const app = new AppDriver(page);
+          await app.openApp(createSampleData());
+          await app.causeRenderError();
+          await page.getByRole('tablist').waitFor({ state: 'detached' });
+          await page.screenshot({ path: `output/screenshots/${variant}/recovery.png` });
+        });
       });
     }
   }

@@ -6,6 +6,7 @@ import { enableScreens } from 'react-native-screens';
 
 import type { AdSlot } from '@/ads/AdSlot';
 import { ReducedMotionContext } from '@/components/layout/reducedMotion';
+import { blockSecondTap } from '@/components/ui/DoubleTapGuard';
 import { RunScreen } from '@/screens/Run/RunScreen';
 import { TestRunScreen } from '@/screens/TestRun/TestRunScreen';
 import { useTestRun } from '@/state/run/testRun';
@@ -53,6 +54,7 @@ export const RootNavigator = ({ adSlot }: { adSlot?: AdSlot }) => {
   return (
     <NavigationContainer
       initialState={initialState}
+      onStateChange={blockSecondTap}
       theme={theme}
       documentTitle={{ enabled: false }}
     >

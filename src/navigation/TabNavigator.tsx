@@ -1,4 +1,9 @@
-import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarButtonProps,
+} from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +13,7 @@ import type { AdSlot } from '@/ads/AdSlot';
 import { ToastHost } from '@/components/modals/ToastHost';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/theme/useTheme';
 
 import type { TabRoutes } from './routes';
@@ -31,6 +37,21 @@ const styles = StyleSheet.create({
   activeLabel: { fontWeight: '600' },
 });
 
+const renderTabButton = ({ role, style, onPress, children, ...props }: BottomTabBarButtonProps) => (
+  // The bar gives each button its own tab's context, and Touchable ignores unfocused screens.
+  <NavigationContext value={undefined}>
+    <Touchable
+      role={role}
+      aria-label={props['aria-label']}
+      aria-selected={props['aria-selected']}
+      style={style}
+      onPress={onPress as () => void}
+    >
+      {children}
+    </Touchable>
+  </NavigationContext>
+);
+
 export const TabNavigator = ({ adSlot }: { adSlot?: AdSlot }) => {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -40,6 +61,7 @@ export const TabNavigator = ({ adSlot }: { adSlot?: AdSlot }) => {
       <Tab.Navigator
         screenOptions={{
           headerShown: false,
+          tabBarButton: renderTabButton,
           tabBarLabelPosition: 'below-icon',
           tabBarActiveTintColor: palette.accentText,
           tabBarInactiveTintColor: palette.muted,

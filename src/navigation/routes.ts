@@ -17,7 +17,8 @@ export type StackRoutes = {
   LibrarySession: { sessionId: string };
   Tests: undefined;
   TestSetup: { protocol: ProtocolId };
-  ResultForm: { setup: TestSetup; initialTexts?: ScoreTexts };
+  /** `timedRun` is set when the Run screen has just timed the test. */
+  ResultForm: { setup: TestSetup; timedRun?: { texts: ScoreTexts; isInterrupted: boolean } };
   TestResult: { resultId: string };
   History: undefined;
   Session: { sessionId: string };

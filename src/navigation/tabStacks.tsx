@@ -71,7 +71,7 @@ export const HistoryStack = () => (
   <LogbookStack>
     <Stack.Screen name="History" component={HistoryScreen} />
     <Stack.Screen name="Session" component={SessionScreen} />
-    <Stack.Screen name="Feel" component={FeelScreen} />
+    <Stack.Screen name="Feel" component={FeelScreen} getId={({ params }) => params.sessionId} />
     <Stack.Screen name="TestResult" component={TestResultScreen} />
   </LogbookStack>
 );

@@ -39,7 +39,7 @@ export const useSpeedPoints = (): SpeedPoint[] => {
 export const useCurrentSpeed = (): SpeedPoint | undefined => useSpeedPoints().at(-1);
 
 export const shareResult = (result: TestResult): Promise<void> => {
-  const groupSlug = result.group.replace(/[^a-z0-9]+/gi, '');
+  const groupSlug = result.group.replace(/[^\p{L}\p{N}]+/gu, '');
   const baseName = ['chalklap', result.protocol, groupSlug, formatIsoDay(result.date)]
     .filter(Boolean)
     .join('-');

@@ -5,11 +5,18 @@ import {
 } from '@/core/fieldTests/athleteResults';
 import type { Athlete } from '@/core/roster/athlete';
 
-import { athleteStore, resultStore } from './collections';
+import { saveCheckpoint } from './checkpoints';
+import { athleteStore, checkpointStore, resultStore } from './collections';
 
 export const saveAthletes = (athletes: Athlete[]): void => {
   athleteStore.putItems(athletes);
   resultStore.putItems(fillMissingDetails(resultStore.getItems(), athletes));
+  const unsavedResults = checkpointStore
+    .getItems()
+    .flatMap(({ kind, record }) => (kind === 'result' ? [record] : []));
+  fillMissingDetails(unsavedResults, athletes).forEach((record) =>
+    saveCheckpoint({ kind: 'result', record }),
+  );
 };
 
 export const countAthleteResults = (athleteId: string): number =>

@@ -132,6 +132,32 @@ test("Cooper's timer returns to the form, and logs no session", async ({ app }) 
   expect(await app.readCollection('sessions')).toEqual([]);
 });
 
+test("a call during Cooper's timer marks the result interrupted", async ({ app }) => {
+  await openSetup(app, 'cooper');
+  await app.tapId('start');
+  await app.fastForward(100);
+  await app.simulateCall();
+  await app.tapButton('Resume');
+  await app.fastForward(719.5);
+  await app.getById('field-value').fill('2800');
+  await app.tapId('calculate', 'save');
+  await expect(app.getById('history-entry')).toContainText('Interrupted');
+});
+
+test("a result's date can be corrected", async ({ app }) => {
+  await openSetup(app, 'bolt');
+  await enterResult(app, 'value', '25');
+  await app.tapButton('Date');
+  for (const [name, text] of [
+    ['Day', '5'],
+    ['Month', '3'],
+    ['Year', '2024'],
+  ])
+    await app.getControl('textbox', name).fill(text);
+  await app.tapId('confirm');
+  await expect(app.getText('Mar 5, 2024')).toBeVisible();
+});
+
 test('guided sprints fill the form with their times', async ({ app }) => {
   await openSetup(app, 'repeated-sprints');
   await app.tapId('start');

@@ -53,6 +53,14 @@ test('a cut-off backup gets an error and changes nothing', async ({ app, page })
   expect(await app.readStorage()).toEqual({});
 });
 
+test('a rejected weight is not stored in part', async ({ app, page }) => {
+  await openProfile(app);
+  await app.getById('weight').pressSequentially('725');
+  await page.reload();
+  await app.openTab('Profile');
+  await expect(app.getById('weight')).toHaveValue('');
+});
+
 test('the volume slider plays a sample at the new volume', async ({ app, page }) => {
   await openProfile(app);
   await app.getControl('slider', 'Volume').press('ArrowLeft');
@@ -88,10 +96,7 @@ test('a render error shows the recovery screen, and the data is still there afte
   // The `app` fixture would fail this test for the error that React logs.
   const app = new AppDriver(page);
   await app.openApp(userData);
-  await page.evaluate(() => {
-    Intl.DateTimeFormat = undefined;
-  });
-  await app.openTab('History');
+  await app.causeRenderError();
   await app.tapButton('Restart Chalklap');
   await expect(app.getById('workout-card')).toHaveCount(5);
 });

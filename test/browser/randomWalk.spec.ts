@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { mersenne } from 'pure-rand/generator/mersenne';
 
@@ -21,13 +22,16 @@ const TEXTS = [
   'Léa;f;2014\nTiméo;m;2013',
   '{{count}} $t(tabs)',
 ];
-/** Deleting is tested elsewhere. Without it, every stored record must survive the walk. */
-const DESTRUCTIVE_NAME = /^Delete/;
+/** The walk never confirms a deletion, in any language, so every stored record must survive it. */
+const DELETE_LABELS = readdirSync('assets/locales').flatMap((fileName) => {
+  const { common, roster } = JSON.parse(readFileSync(`assets/locales/${fileName}`, 'utf8'));
+  return [common.delete, roster.deleteAndRemoveName];
+});
 
 /** Returns a random enabled control of the topmost screen or dialog. */
 const pickControl = (page, randomValues) =>
   page.evaluateHandle(
-    ([kindValue, indexValue, excludedName]) => {
+    ([kindValue, indexValue, excludedLabels]) => {
       const root = document.querySelector('[aria-modal=true]') ?? document;
       const controls = [
         ...root.querySelectorAll(
@@ -37,7 +41,7 @@ const pickControl = (page, randomValues) =>
         (control) =>
           control.checkVisibility() &&
           control.ariaDisabled !== 'true' &&
-          !excludedName.test(control.ariaLabel ?? control.textContent.replace(/^\W+/, '')),
+          !excludedLabels.includes(control.textContent),
       );
       // Choosing the kind first keeps long lists from crowding out the main actions.
       const kinds = Object.values(
@@ -51,7 +55,7 @@ const pickControl = (page, randomValues) =>
       control.scrollIntoView({ block: 'nearest' });
       return control;
     },
-    [...randomValues, DESTRUCTIVE_NAME],
+    [...randomValues, DELETE_LABELS],
   );
 
 test('a random walk of 500 actions, with reloads, raises no error and loses no data', async ({

@@ -33,6 +33,13 @@ test('pasting the same list twice adds no duplicates', async ({ app }) => {
   ]);
 });
 
+test('a class pasted again without its group rejoins that group', async ({ app }) => {
+  await openRoster(app, { athletes: buildAthletes(['Léa', 'Timéo']) });
+  await app.pasteList('Léa\nTiméo\nNoor');
+  await app.tapId('paste-apply');
+  expect(await app.readCollection('athletes')).toMatchObject(Array(3).fill({ group: '7b' }));
+});
+
 test("a column's meaning can be changed", async ({ app }) => {
   await openRoster(app);
   await app.pasteList('Léa De Brival;41\nTiméo Vornay;47');

@@ -37,7 +37,7 @@ const renderApp = async (adSlot) => {
 };
 
 const pressControl = async (element) => {
-  fireEvent.press(element);
+  fireEvent.press(element, { nativeEvent: { pageX: 100, pageY: 100 } });
   await advanceTime(100);
 };
 
@@ -110,6 +110,7 @@ test('a screen reader can adjust the wheel', async () => {
 test('the music switch is offered on Android only', async () => {
   await renderApp();
   await pressControl(screen.getByText('Profile'));
+  expect(screen.getByText('Speak exercise names')).toBeVisible();
   expect(screen.queryAllByText('Keep music at full volume')).toHaveLength(
     Platform.OS === 'android' ? 1 : 0,
   );

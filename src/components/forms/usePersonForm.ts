@@ -17,19 +17,21 @@ interface NumberFieldOptions {
 /** Reports each valid value as it is typed. Invalid text stays in the field, with an error. */
 const useNumberField = ({ value, rule, isRequired, isSubmitted, onChange }: NumberFieldOptions) => {
   const [typed, setTyped] = useState<{ text: string; value: number | undefined }>();
-  const [isTyping, setIsTyping] = useState(false);
+  /** The value before the current edit. Invalid text falls back to it, not to a valid prefix. */
+  const [beforeEdit, setBeforeEdit] = useState<{ value: number | undefined }>();
   const storedText = value === undefined ? '' : formatPlainNumber(value);
   // A value changed elsewhere, by another screen or a restore, replaces the typed text.
   const text = typed && typed.value === value ? typed.text : storedText;
   const isBlank = text.trim() === '';
   const isValid = isBlank ? !isRequired : parseNumberByRule(text, rule) !== undefined;
-  const isComplete = !isTyping || text.length >= String(rule.max).length;
+  const isComplete = !beforeEdit || text.length >= String(rule.max).length;
 
   const handleChangeText = (newText: string) => {
+    const fallback = beforeEdit ?? { value };
     const newValue =
-      newText.trim() === '' ? undefined : (parseNumberByRule(newText, rule) ?? value);
+      newText.trim() === '' ? undefined : (parseNumberByRule(newText, rule) ?? fallback.value);
     setTyped({ text: newText, value: newValue });
-    setIsTyping(true);
+    setBeforeEdit(fallback);
     if (newValue !== value) onChange(newValue);
   };
 
@@ -39,7 +41,7 @@ const useNumberField = ({ value, rule, isRequired, isSubmitted, onChange }: Numb
       value: text,
       error: !isValid && (isSubmitted || (isComplete && !isBlank)) ? describeRule(rule) : undefined,
       onChangeText: handleChangeText,
-      onBlur: () => setIsTyping(false),
+      onBlur: () => setBeforeEdit(undefined),
     },
   };
 };

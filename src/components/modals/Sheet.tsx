@@ -1,4 +1,4 @@
-import { use, useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { ReducedMotionContext } from '../layout/reducedMotion';
+import { blockSecondTap, DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { RoundButton } from '../ui/RoundButton';
 import { Text } from '../ui/Text';
 
@@ -46,8 +47,11 @@ export const Sheet = ({ title, onClose, footer, children }: SheetProps) => {
   const insets = useSafeAreaInsets();
   const isMotionReduced = use(ReducedMotionContext);
   const [scrimOpacity] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
-  // The scrim ignores taps during its fade, so a double tap does not close what it opened.
-  const [isDismissable, setIsDismissable] = useState(false);
+  // Opening, replacing the content and closing each put another control under the finger.
+  useLayoutEffect(() => {
+    blockSecondTap();
+    return blockSecondTap;
+  }, [title]);
 
   useEffect(() => {
     const fade = Animated.timing(scrimOpacity, {
@@ -55,7 +59,7 @@ export const Sheet = ({ title, onClose, footer, children }: SheetProps) => {
       duration: FADE_MS,
       useNativeDriver: Platform.OS !== 'web',
     });
-    fade.start(({ finished }) => setIsDismissable(finished));
+    fade.start();
     return () => fade.stop();
   }, [scrimOpacity]);
 
@@ -74,7 +78,7 @@ export const Sheet = ({ title, onClose, footer, children }: SheetProps) => {
       >
         <View
           style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => isDismissable}
+          onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
         <View
@@ -92,6 +96,7 @@ export const Sheet = ({ title, onClose, footer, children }: SheetProps) => {
           <View style={[layout.gutter, layout.tightStack]}>{footer}</View>
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 };

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { recordPress } from './DoubleTapGuard';
 import { getKeyboardProps } from './keyboardProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -27,7 +28,10 @@ export const Touchable = ({ role = 'button', onPress, style, ...props }: Touchab
   return (
     <Pressable
       role={role}
-      onPress={handlePress}
+      onPress={({ nativeEvent }) => {
+        recordPress(nativeEvent);
+        handlePress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
       {...(role !== 'button' && getKeyboardProps({ ' ': handlePress }))}
       {...props}

@@ -8,7 +8,6 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
-import { RoundButton } from '@/components/ui/RoundButton';
 import { Text } from '@/components/ui/Text';
 import { createId } from '@/core/ids';
 import {
@@ -23,7 +22,9 @@ import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { athleteStore } from '@/state/collections';
 import { anonymizeResults, countAthleteResults, saveAthletes } from '@/state/roster';
 
+import { DeleteButton } from '../shared/DeleteButton';
 import { GroupField } from '../shared/GroupField';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { useConfirmDelete } from '../shared/useConfirmDelete';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 
@@ -33,13 +34,19 @@ export const AthleteScreen = ({ route: { params } }: ScreenProps<'Athlete'>) => 
   const confirmDelete = useConfirmDelete();
   const isNew = params.athleteId === undefined;
   const storedAthlete = athleteStore.useItem(params.athleteId);
-  const [original] = useState<Athlete>(
-    () => storedAthlete ?? { id: createId(), name: '', group: params.group ?? '' },
-  );
-  const [athlete, setAthlete] = useState(original);
-  const updateAthlete = (changes: Partial<Athlete>) => setAthlete({ ...athlete, ...changes });
+  const [newAthlete] = useState<Athlete>(() => ({
+    id: createId(),
+    name: '',
+    group: params.group ?? '',
+  }));
+  const original = storedAthlete ?? newAthlete;
+  // Only the edits are held here, because the same athlete can be open in another tab too.
+  const [edits, setEdits] = useState<Partial<Athlete>>();
+  const athlete = { ...original, ...edits };
+  const isDeleted = !isNew && !storedAthlete;
+  const updateAthlete = (changes: Partial<Athlete>) => setEdits({ ...edits, ...changes });
   const personForm = usePersonForm(athlete, updateAthlete);
-  const allowLeaving = useLeaveGuard(athlete !== original);
+  const allowLeaving = useLeaveGuard(edits !== undefined && !isDeleted);
   const nameError = validateAthleteName(athlete.name);
   const isNameErrorShown = nameError === 'nameTooLong' || (nameError && personForm.submitCount > 0);
 
@@ -81,19 +88,11 @@ export const AthleteScreen = ({ route: { params } }: ScreenProps<'Athlete'>) => 
     });
   };
 
+  if (isDeleted) return <MissingRecordScreen />;
   return (
     <Screen
       title={t(isNew ? 'roster.add' : 'roster.edit')}
-      headerActions={
-        !isNew && (
-          <RoundButton
-            icon="trash-outline"
-            tone="muted"
-            label={t('common.delete')}
-            onPress={requestDelete}
-          />
-        )
-      }
+      headerActions={!isNew && <DeleteButton onPress={requestDelete} />}
       footer={<Button label={t('common.save')} testID="save" onPress={saveAthlete} />}
     >
       <ScrollBody submitAttempt={personForm.submitCount}>

@@ -5,7 +5,7 @@ import { detectColumns } from '@/core/roster/classList/detectColumns';
 import { readAthletes } from '@/core/roster/classList/readAthletes';
 import { readTable, type ClassTable } from '@/core/roster/classList/readTable';
 import type { ColumnRole } from '@/core/roster/classList/terms';
-import { mergeAthletes } from '@/core/roster/mergeAthletes';
+import { findMatchingGroup, mergeAthletes } from '@/core/roster/mergeAthletes';
 import { athleteStore } from '@/state/collections';
 
 const EMPTY_TABLE: ClassTable = { rows: [], skippedLines: [] };
@@ -29,13 +29,16 @@ const readPaste = (text: string) => {
 export const useClassList = () => {
   const roster = athleteStore.useItems();
   const [paste, setPaste] = useState(() => readPaste(''));
-  const [group, setGroup] = useState('');
+  const [typedGroup, setGroup] = useState<string>();
   const { table, roles, currentYear, sexAnswers, shortenedNames } = paste;
 
   const parsed = useMemo(
     () => readAthletes(table, { roles, currentYear, sexAnswers }),
     [table, roles, currentYear, sexAnswers],
   );
+  const names = parsed.athletes.map(({ name }) => name);
+  const suggestedGroup = roles.includes('group') ? undefined : findMatchingGroup(roster, names);
+  const group = typedGroup ?? suggestedGroup ?? '';
   const athletes = parsed.athletes.map((row) => ({
     ...row,
     name: shortenedNames.get(row.rowIndex) ?? row.name,

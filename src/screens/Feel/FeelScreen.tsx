@@ -41,5 +41,5 @@ const FeelForm = ({ session }: { session: SessionLog }) => {
 
 export const FeelScreen = ({ route: { params } }: ScreenProps<'Feel'>) => {
   const session = sessionStore.useItem(params.sessionId);
-  return session ? <FeelForm key={session.id} session={session} /> : <MissingRecordScreen />;
+  return session ? <FeelForm session={session} /> : <MissingRecordScreen />;
 };

@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DateFields } from '@/components/forms/DateFields';
 import { FocusChain } from '@/components/forms/focusChain';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Notice } from '@/components/ui/Notice';
 import { FIELD_TESTS } from '@/core/fieldTests/definitions';
 import { getTestName } from '@/i18n/testText';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { DateFields } from './DateFields';
 import { ScoreCard } from './ScoreCard';
 import { useResultForm } from './useResultForm';
 
@@ -51,7 +53,11 @@ export const ResultFormScreen = ({ route: { params } }: ScreenProps<'ResultForm'
             onChange={updateRow}
           />
         ))}
-        <DateFields texts={dateTexts} error={errors?.dateError} onChange={setDateTexts} />
+        <Section title={t('date.label')}>
+          <Card>
+            <DateFields texts={dateTexts} error={errors?.dateError} onChange={setDateTexts} />
+          </Card>
+        </Section>
       </ScrollBody>
     </Screen>
   );

@@ -11,12 +11,12 @@ import { deleteResult, updateResult } from '@/state/results';
 
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 
-export const useResultForm = ({ setup, initialTexts }: StackRoutes['ResultForm']) => {
+export const useResultForm = ({ setup, timedRun }: StackRoutes['ResultForm']) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [resultId] = useState(createId);
   const [openedAt] = useState(() => new Date());
-  const [rows, setRows] = useState(() => setup.people.map((): ScoreTexts => initialTexts ?? {}));
+  const [rows, setRows] = useState(() => setup.people.map((): ScoreTexts => timedRun?.texts ?? {}));
   const [dateTexts, setDateTexts] = useState(getDateTexts(openedAt));
   const [submitCount, setSubmitCount] = useState(0);
   const { errors, outcomes, date } = useMemo(
@@ -24,16 +24,16 @@ export const useResultForm = ({ setup, initialTexts }: StackRoutes['ResultForm']
     [setup, rows, dateTexts, openedAt],
   );
 
-  // A class is typed in over a whole lesson, so its scores are checkpointed as they come in.
+  // A class's scores and a guided run's times exist nowhere else, so they are checkpointed.
   useEffect(() => {
-    if (setup.mode !== 'team') return;
+    if (setup.mode !== 'team' && !timedRun) return;
     if (outcomes.every(({ status }) => status === 'absent')) deleteResult(resultId);
     else
       updateResult({
         ...createResult({ id: resultId, date, setup, outcomes }),
         isInterrupted: true,
       });
-  }, [setup, resultId, date, outcomes]);
+  }, [setup, timedRun, resultId, date, outcomes]);
 
   const allowLeaving = useLeaveGuard(
     rows.some((texts) => Object.values(texts).some(Boolean)),
@@ -53,7 +53,8 @@ export const useResultForm = ({ setup, initialTexts }: StackRoutes['ResultForm']
   const submitForm = () => {
     setSubmitCount(submitCount + 1);
     if (errors) return;
-    updateResult(createResult({ id: resultId, date, setup, outcomes }));
+    const isInterrupted = timedRun?.isInterrupted ?? false;
+    updateResult({ ...createResult({ id: resultId, date, setup, outcomes }), isInterrupted });
     allowLeaving();
     navigation.replace('TestResult', { resultId });
   };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { blockSecondTap } from '@/components/ui/DoubleTapGuard';
 import { RoundButton } from '@/components/ui/RoundButton';
 import type { Phase } from '@/core/timeline/timeline';
 import type { WorkoutPlan } from '@/core/workouts/workout';
@@ -12,7 +13,19 @@ import { useIsCompactHeight } from '@/theme/useWindowSize';
 
 import { useRunStyles } from './RunScreen.styles';
 
-export const RunControls = ({ plan, phase }: { plan: WorkoutPlan; phase: Phase }) => {
+interface RunControlsProps {
+  plan: WorkoutPlan;
+  phase: Phase;
+  isTest: boolean;
+}
+
+/** Done turns into Skip, so a double tap would skip the rest too. */
+const finishDistance = () => {
+  skipPhase();
+  blockSecondTap();
+};
+
+export const RunControls = ({ plan, phase, isTest }: RunControlsProps) => {
   const { t } = useTranslation();
   const styles = useRunStyles();
   const palette = usePalette();
@@ -20,7 +33,9 @@ export const RunControls = ({ plan, phase }: { plan: WorkoutPlan; phase: Phase }
   const isPlaying = usePlayback(({ status }) => status === 'playing');
   const isDistanceWork =
     phase.kind === 'work' && plan.rounds[phase.roundIndex]?.distanceM !== undefined;
-  const sideButtonProps = { size: 56, backgroundColor: palette.overlay };
+  // One stray tap must not restart or end the 12 minutes of a Cooper test.
+  const isSeekLocked = isTest && phase.kind === 'work' && !isDistanceWork;
+  const sideButtonProps = { size: 56, backgroundColor: palette.overlay, disabled: isSeekLocked };
 
   return (
     <View style={styles.controls}>
@@ -47,7 +62,7 @@ export const RunControls = ({ plan, phase }: { plan: WorkoutPlan; phase: Phase }
             label={t('common.done')}
             testID="skip"
             style={styles.doneButton}
-            onPress={skipPhase}
+            onPress={finishDistance}
           />
         ) : (
           <RoundButton

@@ -72,7 +72,7 @@ const RunContent = ({ run, isTest }: { run: WorkoutRun; isTest: boolean }) => {
       ) : (
         <NextPhaseCard run={run} phaseIndex={phaseIndex} />
       )}
-      <RunControls plan={plan} phase={phase} />
+      <RunControls plan={plan} phase={phase} isTest={isTest} />
       {plan.randomCues && <CueFlash />}
       {isConfirmingStop && isActive && (
         <Sheet

@@ -22,11 +22,14 @@ export const useLeaveWhenEnded = (timedTest: TestSetup | undefined): void => {
 
   useEffect(() => {
     if (isActive) return;
-    const { log } = useWorkoutRun.getState();
+    const { log, isInterrupted } = useWorkoutRun.getState();
     if (!log) {
       navigation.goBack();
     } else if (timedTest) {
-      const params = { setup: timedTest, initialTexts: getSplitTexts(timedTest, log) };
+      const params = {
+        setup: timedTest,
+        timedRun: { texts: getSplitTexts(timedTest, log), isInterrupted },
+      };
       navigation.popTo('Tabs', {
         screen: 'TestsTab',
         params: { screen: 'ResultForm', params, initial: false },

@@ -5,7 +5,6 @@ import { ButtonRow } from '@/components/layout/ButtonRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
-import { RoundButton } from '@/components/ui/RoundButton';
 import { SessionSummary } from '@/components/workout/SessionSummary';
 import type { SessionLog } from '@/core/history/sessionLog';
 import { formatDate } from '@/i18n/format';
@@ -14,6 +13,7 @@ import { sessionStore } from '@/state/collections';
 
 import { ExerciseTotals } from './ExerciseTotals';
 import { LoggedRounds } from './LoggedRounds';
+import { DeleteButton } from '../shared/DeleteButton';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { useConfirmDelete } from '../shared/useConfirmDelete';
 import { useSessionFeel } from '../shared/useSessionFeel';
@@ -23,7 +23,13 @@ const SessionDetail = ({ session }: { session: SessionLog }) => {
   const { t } = useTranslation();
   const startWorkout = useStartWorkout();
   const confirmDelete = useConfirmDelete();
-  const { feel, setFeel, hasChanges, isValid, saveFeel, returnToHistory } = useSessionFeel(session);
+  const { feel, setFeel, hasChanges, isValid, storeFeel, saveFeel, returnToHistory } =
+    useSessionFeel(session);
+
+  const runAgain = () => {
+    if (hasChanges && isValid) storeFeel();
+    startWorkout(session.plan, session.workoutId);
+  };
 
   const requestDelete = () =>
     confirmDelete(session.workoutName, {
@@ -37,21 +43,14 @@ const SessionDetail = ({ session }: { session: SessionLog }) => {
   return (
     <Screen
       title={session.workoutName}
-      headerActions={
-        <RoundButton
-          icon="trash-outline"
-          tone="muted"
-          label={t('common.delete')}
-          onPress={requestDelete}
-        />
-      }
+      headerActions={<DeleteButton onPress={requestDelete} />}
       footer={
         <ButtonRow>
           <Button
             variant={hasChanges ? 'secondary' : 'primary'}
             icon="play"
             label={t('history.runAgain')}
-            onPress={() => startWorkout(session.plan, session.workoutId)}
+            onPress={runAgain}
           />
           {hasChanges && (
             <Button label={t('common.save')} testID="save" disabled={!isValid} onPress={saveFeel} />

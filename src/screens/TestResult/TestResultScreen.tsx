@@ -5,6 +5,7 @@ import { useFeelDraft } from '@/components/forms/useFeelDraft';
 import { ButtonRow } from '@/components/layout/ButtonRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { useShowDialog } from '@/components/modals/DialogHost';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -14,8 +15,10 @@ import { getTestName } from '@/i18n/testText';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { deleteResult, saveResult, shareResult, useTestResult } from '@/state/results';
 
+import { DateCorrection } from './DateCorrection';
 import { Ranking } from './Ranking';
 import { SoloResult } from './SoloResult';
+import { DeleteButton } from '../shared/DeleteButton';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { useConfirmDelete } from '../shared/useConfirmDelete';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
@@ -24,6 +27,7 @@ import { useReportFailure } from '../shared/useReportFailure';
 const ResultDetail = ({ result, isSaved }: { result: TestResult; isSaved: boolean }) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const showDialog = useShowDialog();
   const confirmDelete = useConfirmDelete();
   const reportFailure = useReportFailure();
   const { feel, setFeel, hasChanges, isValid } = useFeelDraft(result);
@@ -46,6 +50,12 @@ const ResultDetail = ({ result, isSaved }: { result: TestResult; isSaved: boolea
     returnToHistory();
   };
 
+  const correctDate = () =>
+    showDialog({
+      title: t('date.label'),
+      renderContent: (onDone) => <DateCorrection result={result} onDone={onDone} />,
+    });
+
   const requestDelete = () =>
     confirmDelete(testName, {
       message: t('history.deleteMessage'),
@@ -60,14 +70,15 @@ const ResultDetail = ({ result, isSaved }: { result: TestResult; isSaved: boolea
       title={testName}
       subtitle={formatDate(result.date)}
       headerActions={
-        isSaved && (
+        <>
           <RoundButton
-            icon="trash-outline"
+            icon="calendar-outline"
             tone="muted"
-            label={t('common.delete')}
-            onPress={requestDelete}
+            label={t('date.label')}
+            onPress={correctDate}
           />
-        )
+          {isSaved && <DeleteButton onPress={requestDelete} />}
+        </>
       }
       footer={
         <ButtonRow>

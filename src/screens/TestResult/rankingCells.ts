@@ -6,7 +6,7 @@ import type { ProtocolId, TestEntry } from '@/core/fieldTests/testResult';
 import { formatFigureValue, formatLevel, getDisplayUnit, listShownFigures } from '@/i18n/testText';
 
 /** These are headed by their short name. The unit is clearer for the others. */
-const NAMED_FIGURES: FigureId[] = ['vo2max', 'vift', 'meanTime', 'bestTime'];
+const NAMED_FIGURES: FigureId[] = ['vo2max', 'vift', 'meanTime', 'bestTime', 'ftp'];
 
 /** Lists up to three columns. A beep test's level stands in for its distance, which follows from it. */
 export const listRankingCells = (protocol: ProtocolId, entry: TestEntry) => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { MenuItems } from '@/components/modals/MenuItems';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/ui/Button';
+import { blockSecondTap } from '@/components/ui/DoubleTapGuard';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Text } from '@/components/ui/Text';
 import { countRunning, findUndoableStop, type BeepRun } from '@/core/fieldTests/beeps/beepRun';
@@ -34,34 +35,10 @@ export const TeamFooter = ({ run, labels }: { run: BeepRun; labels: string[] }) 
   } as const;
   const actionProps = { numberOfLines: 1, style: styles.footerAction };
 
-  const renderAction = () => {
-    if (pause)
-      return (
-        <Button icon="play" label={pause.actionLabel} onPress={resumeTestRun} {...actionProps} />
-      );
-    if (undoableStop) {
-      const { participantIndex } = undoableStop;
-      const label = t('testRun.undo', { name: labels[participantIndex] });
-      return (
-        <Button
-          icon="arrow-undo"
-          label={label}
-          onPress={() => reinstateAthlete(participantIndex)}
-          {...actionProps}
-        />
-      );
-    }
-    // The visible alternative to holding a tile.
-    return (
-      <RoundButton
-        icon="person-add-outline"
-        label={t('testRun.putBack')}
-        size={48}
-        backgroundColor={palette.overlay}
-        disabled={run.stops.length === 0}
-        onPress={() => setIsListOpen(true)}
-      />
-    );
+  const undoStop = (participantIndex: number) => {
+    reinstateAthlete(participantIndex);
+    // The same button now offers the stop before it.
+    blockSecondTap();
   };
 
   return (
@@ -80,7 +57,25 @@ export const TeamFooter = ({ run, labels }: { run: BeepRun; labels: string[] }) 
       >
         {t('testRun.running', { count: countRunning(run) })}
       </Text>
-      {renderAction()}
+      {undoableStop && !pause ? (
+        <Button
+          icon="arrow-undo"
+          label={t('testRun.undo', { name: labels[undoableStop.participantIndex] })}
+          onPress={() => undoStop(undoableStop.participantIndex)}
+          {...actionProps}
+        />
+      ) : (
+        // The visible alternative to holding a tile.
+        <RoundButton
+          icon="person-add-outline"
+          label={t('testRun.putBack')}
+          size={48}
+          backgroundColor={palette.overlay}
+          disabled={run.stops.length === 0}
+          onPress={() => setIsListOpen(true)}
+        />
+      )}
+      {pause && <Button label={pause.actionLabel} onPress={resumeTestRun} {...actionProps} />}
       {isListOpen && (
         <Sheet title={t('testRun.putBack')} onClose={() => setIsListOpen(false)}>
           <MenuItems

@@ -15,9 +15,10 @@ export const useSessionFeel = (session: SessionLog) => {
     allowLeaving();
     navigation.popToTop();
   };
+  const storeFeel = () => sessionStore.putItems([{ ...session, ...feelDraft.feel }]);
   const saveFeel = () => {
-    sessionStore.putItems([{ ...session, ...feelDraft.feel }]);
+    storeFeel();
     returnToHistory();
   };
-  return { ...feelDraft, saveFeel, returnToHistory };
+  return { ...feelDraft, storeFeel, saveFeel, returnToHistory };
 };

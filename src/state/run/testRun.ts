@@ -68,9 +68,8 @@ const endRun = (run: BeepRun, positionSec: number) => {
 const handleReport = (status: PlaybackStatus, positionSec: number) => {
   const run = getActiveRun();
   if (!run) return;
-  const hasEveryoneStopped = countRunning(run) === 0;
-  const isUndoOpen = status === 'playing' && findUndoableStop(run, positionSec) !== undefined;
-  if (status === 'finished' || (hasEveryoneStopped && !isUndoOpen)) {
+  const hasEveryoneStopped = countRunning(run) === 0 && !findUndoableStop(run, positionSec);
+  if (status === 'finished' || hasEveryoneStopped) {
     endRun(run, positionSec);
   } else if (status !== 'playing') {
     // Both platforms restart a paused player after a call. A test waits for Resume instead.
@@ -112,7 +111,8 @@ export const resumeTestRun = (): void => {
   playRun({
     ...run,
     timeline: buildBeepTimeline(run.beeps, countFinishedAt(run.timeline, positionSec)),
-    stops: run.stops.map((stop) => ({ ...stop, undoUntilSec: 0 })),
+    // An open undo window goes on from the new timeline's start.
+    stops: run.stops.map((stop) => ({ ...stop, undoUntilSec: stop.undoUntilSec - positionSec })),
     isInterrupted: hasStarted(run, positionSec),
   });
 };

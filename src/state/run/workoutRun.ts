@@ -4,7 +4,12 @@ import type { TestSetup } from '@/core/fieldTests/scoring';
 import { buildSessionLog, type SessionLog, type WorkoutRun } from '@/core/history/sessionLog';
 import { createId } from '@/core/ids';
 import { extendLastRange, openRange } from '@/core/timeline/playedRanges';
-import { getPreviousTargetSec, getSkipTargetSec, type Timeline } from '@/core/timeline/timeline';
+import {
+  getPhaseAt,
+  getPreviousTargetSec,
+  getSkipTargetSec,
+  type Timeline,
+} from '@/core/timeline/timeline';
 import { buildWorkoutTimeline } from '@/core/timeline/workoutTimeline';
 import { workoutPlanSchema, type WorkoutPlan } from '@/core/workouts/workout';
 
@@ -12,6 +17,7 @@ import { commitToHistory, saveCheckpoint } from '../checkpoints';
 import { createAnnouncer } from './announcer';
 import {
   readPositionSec,
+  releasePlayer,
   seekPlayback,
   startPlayback,
   stopPlayback,
@@ -33,9 +39,14 @@ interface WorkoutRunState {
   isActive: boolean;
   /** The outcome of the last run. Undefined if it was stopped during the get-ready. */
   log?: SessionLog;
+  /** True if the clock of a timed test stopped during the effort. */
+  isInterrupted: boolean;
 }
 
-export const useWorkoutRun = create<WorkoutRunState>(() => ({ isActive: false }));
+export const useWorkoutRun = create<WorkoutRunState>(() => ({
+  isActive: false,
+  isInterrupted: false,
+}));
 
 const getActiveRun = () => {
   const { run, isActive } = useWorkoutRun.getState();
@@ -55,8 +66,16 @@ const endRun = (run: ActiveRun, positionSec: number) => {
 const handleReport = (status: PlaybackStatus, positionSec: number) => {
   const run = getActiveRun();
   if (!run) return;
-  if (status === 'finished') endRun(run, positionSec);
-  if (status === 'playing' && !run.timedTest) run.announcer.announceAt(positionSec);
+  if (status === 'finished') {
+    endRun(run, positionSec);
+  } else if (status === 'playing') {
+    if (!run.timedTest) run.announcer.announceAt(positionSec);
+  } else if (run.timedTest) {
+    // A test waits for Resume, even if the system would restart the player.
+    releasePlayer();
+    if (getPhaseAt(run.timeline, positionSec).kind === 'work')
+      useWorkoutRun.setState({ isInterrupted: true });
+  }
 };
 
 const checkpointRun = (positionSec: number) => {
@@ -82,7 +101,7 @@ export const startWorkoutRun = (
     timedTest,
     announcer: createAnnouncer(plan, timeline),
   };
-  useWorkoutRun.setState({ run, isActive: true, log: undefined });
+  useWorkoutRun.setState({ run, isActive: true, isInterrupted: false, log: undefined });
   startPlayback({
     timeline,
     title: plan.name,

@@ -124,6 +124,12 @@ export class AppDriver {
     await this.page.evaluate(() => window.trackElement.pause());
   }
 
+  /** Breaks date formatting, which a History with entries needs in order to render. */
+  async causeRenderError() {
+    await this.page.evaluate('Intl.DateTimeFormat = undefined');
+    await this.openTab('History');
+  }
+
   blockMainThread(durationMs) {
     return this.page.evaluate((blockMs) => {
       const endMs = performance.now() + blockMs;

@@ -139,6 +139,9 @@ const visitSoloTests = async (app, visit, strings) => {
   await visit('result');
   await app.tapButton(strings.results.correct);
   await visit('result-correction');
+  await app.tapId('confirm');
+  await app.tapButton(strings.date.label);
+  await visit('result-date');
   await app.tapId('confirm', 'save');
 };
 
@@ -155,6 +158,8 @@ const visitTeamTest = async (app, visit, strings) => {
     await app.getById('athlete-tile').nth(tileIndex).click();
   }
   await visit('test-run-team');
+  await app.fastForward(1020);
+  await visit('test-run-team-late');
   await app.simulateCall();
   await visit('test-run-team-interrupted');
   await app.tapId('stop');

@@ -12,6 +12,7 @@ import { parseExerciseList } from '@/core/exercises/parseExerciseList';
 import { applyExerciseList } from '@/core/workouts/draft';
 import { isExerciseTooLong } from '@/core/workouts/validateWorkout';
 import { WORKOUT_LIMITS } from '@/core/workouts/workout';
+import { joinParts } from '@/i18n/format';
 import { useDraftStore } from '@/state/draft';
 import { layout } from '@/theme/layoutStyles';
 
@@ -21,7 +22,7 @@ export const PasteListButton = () => {
   const { editDraft } = useDraftStore();
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState('');
-  const { names, title, error } = parseExerciseList(text);
+  const { names, skippedLines, error } = parseExerciseList(text);
 
   const applyList = () => {
     editDraft((draft) => applyExerciseList(draft, names));
@@ -67,9 +68,9 @@ export const PasteListButton = () => {
               }
               onChangeText={setText}
             />
-            {title !== undefined && (
+            {skippedLines.length > 0 && (
               <Text variant="small" tone="muted">
-                {t('paste.skipped', { lines: title })}
+                {t('paste.skipped', { lines: joinParts(...skippedLines) })}
               </Text>
             )}
             <View>
