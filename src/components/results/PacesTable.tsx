@@ -11,7 +11,7 @@ import { Caption, Text } from '../ui/Text';
 
 const styles = StyleSheet.create({
   header: { marginBottom: 6 },
-  cell: { minWidth: '21%', textAlign: 'right' },
+  timeCell: { minWidth: '27%', textAlign: 'right' },
 });
 
 export const PacesTable = ({ masKmh }: { masKmh: number }) => {
@@ -20,19 +20,18 @@ export const PacesTable = ({ masKmh }: { masKmh: number }) => {
     <View testID="paces">
       <View style={[layout.row, styles.header]}>
         <Caption style={layout.fill}>{t('results.paces')}</Caption>
-        {[t('unit.kmh'), formatMetres(100)].map((header) => (
-          <Text key={header} variant="caption" tone="muted" style={styles.cell}>
-            {header}
-          </Text>
-        ))}
+        <Text variant="caption" tone="muted">
+          {t('unit.kmh')}
+        </Text>
+        <Text variant="caption" tone="muted" style={styles.timeCell}>
+          {formatMetres(100)}
+        </Text>
       </View>
       {getTrainingPaces(masKmh).map(({ percent, speedKmh, secPer100M }) => (
         <TableRow key={percent}>
           <Text style={layout.fill}>{t('quantity.percent', { value: percent })}</Text>
-          <Text variant="figure" style={styles.cell}>
-            {formatNumber(speedKmh, 1)}
-          </Text>
-          <Text variant="figure" style={styles.cell}>
+          <Text variant="figure">{formatNumber(speedKmh, 1)}</Text>
+          <Text variant="figure" style={styles.timeCell}>
             {t('quantity.s', { value: formatNumber(secPer100M, 1) })}
           </Text>
         </TableRow>

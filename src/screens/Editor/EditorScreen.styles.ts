@@ -4,7 +4,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 export const useEditorStyles = createThemedStyles((palette) => ({
   nameFrame: { borderBottomWidth: 2, borderBottomColor: palette.page },
   nameFrameFocused: { borderBottomColor: palette.accentText },
-  nameInput: { ...DISPLAY_FONT, fontSize: 32 },
+  nameInput: DISPLAY_FONT,
 
   listContent: { paddingHorizontal: GUTTER, paddingBottom: SPACE.lg },
   settings: { gap: SPACE.md, paddingBottom: SPACE.sm },
@@ -27,7 +27,8 @@ export const useEditorStyles = createThemedStyles((palette) => ({
     borderRadius: 28,
     backgroundColor: palette.card,
   },
-  stepperValue: { flex: 1, alignItems: 'center' },
+  // The label may reach under the buttons' round corners.
+  stepperValue: { flex: 1, marginHorizontal: -6, pointerEvents: 'none', alignItems: 'center' },
 
   roundCell: { paddingBottom: 6 },
   round: {

@@ -42,21 +42,23 @@ export const TeamFooter = ({ run, labels }: { run: BeepRun; labels: string[] }) 
   };
 
   return (
-    <View style={layout.row}>
+    <View style={layout.spreadRow}>
       {isCompact ? (
         <RoundButton size={48} backgroundColor={palette.overlay} {...stopProps} />
       ) : (
         <Button variant="overlay" {...stopProps} />
       )}
-      <Text
-        variant="small"
-        tone="muted"
-        numberOfLines={2}
-        testID="running-count"
-        style={styles.runningCount}
-      >
-        {t('testRun.running', { count: countRunning(run) })}
-      </Text>
+      {!(pause && isCompact) && (
+        <Text
+          variant="small"
+          tone="muted"
+          numberOfLines={2}
+          testID="running-count"
+          style={styles.runningCount}
+        >
+          {t('testRun.running', { count: countRunning(run) })}
+        </Text>
+      )}
       {undoableStop && !pause ? (
         <Button
           icon="arrow-undo"

@@ -32,6 +32,6 @@ export const useTestRunStyles = createThemedStyles((palette) => ({
   },
   stoppedTile: { borderColor: palette.border, backgroundColor: palette.page },
   tileText: { alignSelf: 'stretch', textAlign: 'center' },
-  runningCount: { flex: 1, minWidth: 68, textAlign: 'center' },
+  runningCount: { flexShrink: 1, minWidth: 68, textAlign: 'center' },
   footerAction: { flexShrink: 1 },
 }));
