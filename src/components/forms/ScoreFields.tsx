@@ -73,6 +73,7 @@ export const ScoreFields = ({
         <Input
           aria-label={joinParts(athlete.name, label)}
           placeholder={ordinal === undefined ? (unit ?? label) : label}
+          maxFontSizeMultiplier={1.3}
           onFocus={() => setFocusedFieldId(id)}
           onBlur={() => setFocusedFieldId((current) => (current === id ? undefined : current))}
           {...inputProps}

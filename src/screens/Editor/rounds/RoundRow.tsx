@@ -89,6 +89,7 @@ export const RoundRow = memo(({ roundId, isDragging, onDragStart, focusChain }: 
             placeholder={t('editor.exercise')}
             testID={`exercise-${index + 1}`}
             autoCorrect={false}
+            maxFontSizeMultiplier={1.3}
             style={{ fontSize: getNameFontSize(round.exercise, contentWidth) }}
             value={round.exercise}
             onChangeText={(exercise) => updateRound({ exercise })}
