@@ -1,7 +1,12 @@
 import { ScrollView } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
+import { getWebStyle } from '@/theme/webStyle';
+
 import type { DragListProps } from './dragListProps';
+
+/** As a flex container, the list would lay out every row again at each keystroke. */
+const BLOCK_LAYOUT = getWebStyle({ display: 'block' });
 
 /** The list's own scroll gesture would cancel the drag. */
 const SCROLL_HANDLER_PROPS = { enabled: false };
@@ -12,6 +17,10 @@ const SCROLL_HANDLER_PROPS = { enabled: false };
  */
 export const DragList = ({ revealer, ...listProps }: DragListProps) => (
   <ScrollView {...revealer.getScrollViewProps()}>
-    <DraggableFlatList {...listProps} {...SCROLL_HANDLER_PROPS} />
+    <DraggableFlatList
+      {...listProps}
+      {...SCROLL_HANDLER_PROPS}
+      contentContainerStyle={[listProps.contentContainerStyle, BLOCK_LAYOUT]}
+    />
   </ScrollView>
 );

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState, type Ref } from 'react';
-import { FlatList, Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { FlatList, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { getKeyboardProps } from '@/components/ui/keyboardProps';
 import { Text } from '@/components/ui/Text';
@@ -7,6 +7,7 @@ import { createRange } from '@/core/arrays';
 import { clampValue } from '@/core/math';
 import { vibrateForSelection } from '@/device/haptics';
 import { TOUCH_SIZE } from '@/theme/metrics';
+import { getWebStyle } from '@/theme/webStyle';
 
 export const WHEEL_ROW_HEIGHT = TOUCH_SIZE;
 export const WHEEL_PADDING = 2 * WHEEL_ROW_HEIGHT;
@@ -26,11 +27,9 @@ interface WheelColumnProps {
   onChange: (value: number) => void;
 }
 
-/** Browsers ignore `snapToInterval`, and snap through CSS instead. */
-const getWebStyle = (style: object): ViewStyle => (Platform.OS === 'web' ? style : {});
-
 const styles = StyleSheet.create({
   column: { width: 112, height: WHEEL_ROW_HEIGHT + 2 * WHEEL_PADDING },
+  // Browsers ignore `snapToInterval`, and snap through CSS instead.
   list: getWebStyle({ scrollSnapType: 'y mandatory' }),
   content: { paddingVertical: WHEEL_PADDING },
   row: {
