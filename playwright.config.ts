@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { getLaunchOptions } from './scripts/chromium';
@@ -9,7 +10,7 @@ export default defineConfig({
   globalSetup: path.join(__dirname, 'test/browser/support/globalSetup.ts'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  workers: Math.min(4, availableParallelism()),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -72,7 +72,14 @@ export class AppDriver {
 
   async pasteList(text) {
     await this.tapId('paste-list');
-    await this.getById('paste-text').fill(text);
+    // A paste is one input event. `fill` inserts line by line, which takes seconds for a long list.
+    await this.getById('paste-text').evaluate((textarea, pastedText) => {
+      textarea.focus();
+      textarea.setRangeText(pastedText, 0, textarea.value.length);
+      textarea.dispatchEvent(
+        new InputEvent('input', { bubbles: true, inputType: 'insertFromPaste' }),
+      );
+    }, text);
   }
 
   /** Sets a duration on the wheel with the keyboard. */
