@@ -61,9 +61,9 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          groups: [['builtin', 'external'], 'internal', 'parent', ['sibling', 'index']],
           pathGroups: [{ pattern: '@assets/**', group: 'external' }],
-          'newlines-between': 'always',
+
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

@@ -1,5 +1,5 @@
-import { expect, test } from './support/fixtures';
 import { createSampleData } from '../../dev/sampleData';
+import { expect, test } from './support/fixtures';
 
 const openHistory = async (app, counts) => {
   await app.openApp(

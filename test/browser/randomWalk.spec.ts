@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { mersenne } from 'pure-rand/generator/mersenne';
 
-import { expect, test } from './support/fixtures';
 import { createSampleData } from '../../dev/sampleData';
+import { expect, test } from './support/fixtures';
 
 const ACTION_COUNT = 500;
 const RELOAD_INTERVAL = 45;

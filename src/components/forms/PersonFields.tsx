@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { SEXES } from '@/core/roster/athlete';
 import { layout } from '@/theme/layoutStyles';
 
-import type { PersonForm } from './usePersonForm';
 import { ChipGroup } from '../ui/ChipGroup';
 import { ErrorText } from '../ui/ErrorText';
 import { FormField, FormLabel } from '../ui/FormField';
+import type { PersonForm } from './usePersonForm';
 
 export const PersonFields = ({
   form,

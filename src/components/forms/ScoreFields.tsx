@@ -7,12 +7,12 @@ import { describeRule } from '@/i18n/describeRule';
 import { joinParts } from '@/i18n/format';
 import { layout } from '@/theme/layoutStyles';
 
-import type { FocusChain } from './focusChain';
 import { useRevealedView } from '../layout/scrollReveal';
 import { ErrorText } from '../ui/ErrorText';
 import { FormField } from '../ui/FormField';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
+import type { FocusChain } from './focusChain';
 
 /** With more fields than this, an athlete's name takes a line of its own. */
 const MAX_FIELDS_BESIDE_NAME = 2;

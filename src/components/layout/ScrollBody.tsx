@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 
 import { layout } from '@/theme/layoutStyles';
 
-import { RevealerContext, ScrollRevealer, SubmitAttemptContext } from './scrollReveal';
 import { getKeyboardProps } from '../ui/keyboardProps';
+import { RevealerContext, ScrollRevealer, SubmitAttemptContext } from './scrollReveal';
 
 interface ViewportProps {
   /** Any value that changes at each rejected submit. */

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { layout } from '@/theme/layoutStyles';
 
+import { useRevealedView } from '../layout/scrollReveal';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
-import { useRevealedView } from '../layout/scrollReveal';
 
 /** A field's error. It scrolls into view when it appears, and again at each rejected submit. */
 export const ErrorText = ({ message }: { message: string | undefined }) => {

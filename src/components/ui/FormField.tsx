@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useRevealedView } from '../layout/scrollReveal';
 import { ErrorText } from './ErrorText';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
-import { useRevealedView } from '../layout/scrollReveal';
 
 interface FormFieldProps extends InputProps {
   label: string;

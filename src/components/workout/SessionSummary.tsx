@@ -6,11 +6,11 @@ import type { SessionLog } from '@/core/history/sessionLog';
 import { sumValues } from '@/core/math';
 import { layout } from '@/theme/layoutStyles';
 
-import { WorkoutShape } from './WorkoutShape';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Stat } from '../ui/Stat';
 import { Text } from '../ui/Text';
+import { WorkoutShape } from './WorkoutShape';
 
 export const SessionSummary = ({ session, tab }: { session: SessionLog; tab: string }) => {
   const { t } = useTranslation();

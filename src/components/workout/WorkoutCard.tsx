@@ -8,10 +8,10 @@ import { joinParts } from '@/i18n/format';
 import { describeWorkout } from '@/i18n/workoutText';
 import { SPACE, TOUCH_SIZE } from '@/theme/metrics';
 
-import { WorkoutShape } from './WorkoutShape';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { WorkoutShape } from './WorkoutShape';
 
 interface WorkoutCardProps {
   plan: WorkoutPlan;

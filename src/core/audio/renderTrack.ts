@@ -1,7 +1,7 @@
 import { createRange } from '../arrays';
+import { GET_READY_SEC, type Timeline } from '../timeline/timeline';
 import { getPeak, synthesizeKeepAlive, synthesizeSound, type SoundName } from './sounds';
 import { encodeSamples, encodeWavHeader, getSampleByteOffset } from './wav';
-import { GET_READY_SEC, type Timeline } from '../timeline/timeline';
 
 /** Holds the finish sound, and keeps iOS from suspending the app before the run is stored. */
 const TAIL_SEC = 4;

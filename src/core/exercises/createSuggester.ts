@@ -1,8 +1,8 @@
 import { groupItems } from '../arrays';
-import { CATALOGUE, type ExerciseKey } from './catalogue';
 import { createSearch } from '../text/createSearch';
 import { foldText } from '../text/foldText';
 import type { WorkoutFormat } from '../workouts/workout';
+import { CATALOGUE, type ExerciseKey } from './catalogue';
 
 const MAX_SUGGESTIONS = 8;
 const MAX_RECENTS_WHEN_EMPTY = 4;

@@ -1,6 +1,6 @@
+import type { Athlete } from '../roster/athlete';
 import { getAgeOn, replaceEntries } from './scoring';
 import type { TestEntry, TestResult } from './testResult';
-import type { Athlete } from '../roster/athlete';
 
 export const listAthleteResults = (results: readonly TestResult[], athleteId: string) =>
   results.filter((result) => result.entries.some((entry) => entry.athleteId === athleteId));

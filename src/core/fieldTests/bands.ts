@@ -2,8 +2,8 @@ import bandTables from '@assets/bands.json';
 
 import { getItemAt } from '../arrays';
 import { clampValue } from '../math';
-import type { Band, Participant, TestEntry } from './testResult';
 import type { Sex } from '../roster/athlete';
+import type { Band, Participant, TestEntry } from './testResult';
 
 /** Below this age, only a table with rows for that exact age applies. */
 const MIN_RATED_AGE = 13;

@@ -1,9 +1,9 @@
+import type { RoundTiming } from '../workouts/workout';
 import type { Benchmark } from './bands';
 import type { BeepProtocol } from './beeps/beepProtocol';
 import type { Course } from './courses';
 import type { ScoreForm } from './scoreForm';
 import type { Participant, Score, TestEntry } from './testResult';
-import type { RoundTiming } from '../workouts/workout';
 
 export const TEST_PURPOSES = ['aerobic', 'intermittent', 'speed', 'other'] as const;
 

@@ -1,5 +1,5 @@
-import { createRawScore, type Score } from './testResult';
 import { parseNumberByRule, type NumberRule } from '../text/parseNumber';
+import { createRawScore, type Score } from './testResult';
 
 export interface ScoreField {
   id: string;

@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { getItemAt } from '../arrays';
 import { roundToDigits } from '../math';
+import type { Person } from '../roster/athlete';
 import { rateBenchmark, type Rating } from './bands';
 import { FIELD_TESTS } from './definitions';
 import { FIGURE_FORMATS } from './fieldTest';
@@ -12,7 +13,6 @@ import {
   type TestEntry,
   type TestResult,
 } from './testResult';
-import type { Person } from '../roster/athlete';
 
 /** Who takes which test. A solo test has one person, without id or name. */
 export interface TestSetup extends Pick<TestResult, 'protocol' | 'mode' | 'group'> {

@@ -1,6 +1,6 @@
+import type { WorkoutPlan } from '../workouts/workout';
 import { FIELD_TESTS } from './definitions';
 import type { TestSetup } from './scoring';
-import type { WorkoutPlan } from '../workouts/workout';
 
 /** Returns the plan that times a form test, if it has one. Splits are for one runner only. */
 export const createTimerPlan = (

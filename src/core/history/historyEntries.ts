@@ -1,5 +1,5 @@
-import type { SessionLog } from './sessionLog';
 import type { TestResult } from '../fieldTests/testResult';
+import type { SessionLog } from './sessionLog';
 
 export type HistoryEntry = { id: string; timeMs: number } & (
   { kind: 'session'; session: SessionLog } | { kind: 'test'; result: TestResult }

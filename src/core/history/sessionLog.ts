@@ -3,11 +3,11 @@ import { z } from 'zod/v3';
 import { getItemAt, groupItems } from '../arrays';
 import { roundToDigits, sumValues } from '../math';
 import { countSchema, idSchema, measureSchema, timestampSchema } from '../schemaFields';
-import { feelSchema } from './feel';
 import { foldText } from '../text/foldText';
 import { getPlayedSec, type PlayedRange } from '../timeline/playedRanges';
 import { GET_READY_SEC, hasReached, type Phase, type Timeline } from '../timeline/timeline';
 import { isWithinTotalLimit, workoutPlanSchema, type WorkoutPlan } from '../workouts/workout';
+import { feelSchema } from './feel';
 
 const loggedRoundSchema = z.object({
   exercise: z.string(),

@@ -1,8 +1,8 @@
 import { groupItems } from '../arrays';
 import { createId } from '../ids';
-import { resolveGroup, type Athlete } from './athlete';
 import { normalizeSpaces } from '../text/characters';
 import { foldText } from '../text/foldText';
+import { resolveGroup, type Athlete } from './athlete';
 
 type PastedAthlete = Omit<Athlete, 'id'>;
 

@@ -1,6 +1,6 @@
 import { getItemAt } from '../arrays';
-import { COUNTDOWN_SEC, getPhaseSec, type Phase, type Timeline } from './timeline';
 import type { WorkoutPlan } from '../workouts/workout';
+import { COUNTDOWN_SEC, getPhaseSec, type Phase, type Timeline } from './timeline';
 
 /** Lets the phase's start signal end before speech begins. */
 const START_DELAY_SEC = 0.7;

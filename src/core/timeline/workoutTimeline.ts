@@ -1,6 +1,8 @@
 import { mersenne } from 'pure-rand/generator/mersenne';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
+import type { SoundName } from '../audio/sounds';
+import type { WorkoutPlan } from '../workouts/workout';
 import { drawCueOffsets } from './randomCues';
 import {
   appendPhase,
@@ -13,8 +15,6 @@ import {
   type Signal,
   type Timeline,
 } from './timeline';
-import type { SoundName } from '../audio/sounds';
-import type { WorkoutPlan } from '../workouts/workout';
 
 const BOXING_WARNING_SEC = 10;
 const CUE_TICK_CLEARANCE_SEC = 0.25;

@@ -1,6 +1,6 @@
 import { createId } from '../ids';
-import { WORKOUT_LIMITS, workoutPlanSchema, type Workout, type WorkoutPlan } from './workout';
 import { isLongerThan } from '../text/characters';
+import { WORKOUT_LIMITS, workoutPlanSchema, type Workout, type WorkoutPlan } from './workout';
 
 /** Creates a workout with new ids from `plan`. `libraryId` marks a copy of a bundled session. */
 export const createWorkout = (plan: WorkoutPlan, libraryId?: string): Workout => {

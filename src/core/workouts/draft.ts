@@ -1,5 +1,6 @@
 import { createRange, getItemAt } from '../arrays';
 import { createId } from '../ids';
+import { normalizeSpaces } from '../text/characters';
 import { createWorkout } from './createWorkout';
 import { FORMAT_DEFAULTS } from './formatDefaults';
 import {
@@ -10,7 +11,6 @@ import {
   type PyramidSettings,
 } from './pyramid';
 import type { Round, RoundTiming, Workout, WorkoutFormat } from './workout';
-import { normalizeSpaces } from '../text/characters';
 
 /** A workout being edited. It may be invalid until it is saved. */
 export interface Draft extends Workout {

@@ -1,5 +1,5 @@
-import { isWithinTotalLimit, WORKOUT_LIMITS, type PlanRound, type WorkoutPlan } from './workout';
 import { validateName } from '../text/characters';
+import { isWithinTotalLimit, WORKOUT_LIMITS, type PlanRound, type WorkoutPlan } from './workout';
 
 type RoundErrorCode = 'workTooShort' | 'exerciseTooLong';
 

@@ -2,8 +2,8 @@ import { FileMode, Paths, type File } from 'expo-file-system';
 
 import type { Track } from '@/core/audio/renderTrack';
 
-import { InsufficientSpaceError, type TrackFile } from './trackFile';
 import { createCacheFile } from '../files/cache';
+import { InsufficientSpaceError, type TrackFile } from './trackFile';
 
 let trackCount = 0;
 

@@ -1,7 +1,7 @@
 import type { Track } from '@/core/audio/renderTrack';
 
-import type { TrackFile } from './trackFile';
 import { createObjectUrl, hasObjectUrl, revokeObjectUrl } from '../files/cache.web';
+import type { TrackFile } from './trackFile';
 
 /** Builds one Blob in which every gap is a view on the same zero-filled buffer. */
 export const writeTrack = ({ segments }: Track): TrackFile => {

@@ -14,11 +14,11 @@ import { formatNumber } from '@/i18n/format';
 import { useAppNavigation } from '@/navigation/routes';
 import { saveAthletes } from '@/state/roster';
 
+import { GroupField } from '../shared/GroupField';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { AthletePreview } from './AthletePreview';
 import { ColumnRoles } from './ColumnRoles';
 import { useClassList } from './useClassList';
-import { GroupField } from '../shared/GroupField';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
 
 export const ClassListScreen = () => {
   const { t } = useTranslation();

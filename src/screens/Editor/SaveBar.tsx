@@ -14,8 +14,8 @@ import { useDraft, useDraftStore } from '@/state/draft';
 import { saveWorkout } from '@/state/workouts';
 import { layout } from '@/theme/layoutStyles';
 
-import { useEditorStyles } from './EditorScreen.styles';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useEditorStyles } from './EditorScreen.styles';
 
 /** On a shorter window, the bar gives way to the keyboard so that the focused round stays visible. */
 const MIN_HEIGHT_WITH_KEYBOARD = 740;

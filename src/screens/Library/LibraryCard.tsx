@@ -6,9 +6,9 @@ import { WorkoutCard } from '@/components/workout/WorkoutCard';
 import { joinParts } from '@/i18n/format';
 import { useAppNavigation } from '@/navigation/routes';
 
-import type { LibraryItem } from './useLibraryItems';
 import { FavoriteButton } from '../shared/FavoriteButton';
 import { useStartWorkout } from '../shared/useStartWorkout';
+import type { LibraryItem } from './useLibraryItems';
 
 interface LibraryCardProps {
   item: LibraryItem;

@@ -22,11 +22,11 @@ import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { saveWorkout } from '@/state/workouts';
 import { layout } from '@/theme/layoutStyles';
 
-import { OwnPaceCard } from './OwnPaceCard';
-import { PlannedRounds } from './PlannedRounds';
 import { FavoriteButton } from '../shared/FavoriteButton';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { useStartWorkout } from '../shared/useStartWorkout';
+import { OwnPaceCard } from './OwnPaceCard';
+import { PlannedRounds } from './PlannedRounds';
 
 export const LibrarySessionScreen = ({ route: { params } }: ScreenProps<'LibrarySession'>) => {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { profileStore, updateProfile } from '@/state/profile';
 
-import { VolumeCard } from './VolumeCard';
 import { useSpeechSetting } from '../shared/useSpeechSetting';
+import { VolumeCard } from './VolumeCard';
 
 export const SoundSettings = () => {
   const { t } = useTranslation();

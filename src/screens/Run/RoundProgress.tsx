@@ -8,8 +8,8 @@ import { layout } from '@/theme/layoutStyles';
 import { usePalette } from '@/theme/useTheme';
 import { useIsCompactHeight } from '@/theme/useWindowSize';
 
-import { useRunStyles } from './RunScreen.styles';
 import { PhaseBadge } from '../shared/run/PhaseBadge';
+import { useRunStyles } from './RunScreen.styles';
 
 const MAX_SPACED_SEGMENTS = 24;
 

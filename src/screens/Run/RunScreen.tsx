@@ -12,6 +12,7 @@ import { resumePlayback, usePlayback } from '@/state/run/playback';
 import { stopWorkoutRun, useWorkoutRun } from '@/state/run/workoutRun';
 import { usePalette } from '@/theme/useTheme';
 
+import { RunFrame } from '../shared/run/RunFrame';
 import { Countdown } from './Countdown';
 import { CueFlash } from './CueFlash';
 import { ExerciseName } from './ExerciseName';
@@ -21,7 +22,6 @@ import { RunControls } from './RunControls';
 import { RunHeader } from './RunHeader';
 import { useRunStyles } from './RunScreen.styles';
 import { useLeaveWhenEnded } from './useLeaveWhenEnded';
-import { RunFrame } from '../shared/run/RunFrame';
 
 const LANE_ASPECT_RATIO = 0.83;
 const MAX_LANE_SHARE = 0.66;

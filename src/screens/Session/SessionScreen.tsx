@@ -11,13 +11,13 @@ import { formatDate } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/routes';
 import { sessionStore } from '@/state/collections';
 
-import { ExerciseTotals } from './ExerciseTotals';
-import { LoggedRounds } from './LoggedRounds';
 import { DeleteButton } from '../shared/DeleteButton';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { useConfirmDelete } from '../shared/useConfirmDelete';
 import { useSessionFeel } from '../shared/useSessionFeel';
 import { useStartWorkout } from '../shared/useStartWorkout';
+import { ExerciseTotals } from './ExerciseTotals';
+import { LoggedRounds } from './LoggedRounds';
 
 const SessionDetail = ({ session }: { session: SessionLog }) => {
   const { t } = useTranslation();

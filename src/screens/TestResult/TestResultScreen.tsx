@@ -15,14 +15,14 @@ import { getTestName } from '@/i18n/testText';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { deleteResult, saveResult, shareResult, useTestResult } from '@/state/results';
 
-import { DateCorrection } from './DateCorrection';
-import { Ranking } from './Ranking';
-import { SoloResult } from './SoloResult';
 import { DeleteButton } from '../shared/DeleteButton';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { useConfirmDelete } from '../shared/useConfirmDelete';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { useReportFailure } from '../shared/useReportFailure';
+import { DateCorrection } from './DateCorrection';
+import { Ranking } from './Ranking';
+import { SoloResult } from './SoloResult';
 
 const ResultDetail = ({ result, isSaved }: { result: TestResult; isSaved: boolean }) => {
   const { t } = useTranslation();

@@ -13,6 +13,9 @@ import { layout } from '@/theme/layoutStyles';
 import { usePalette } from '@/theme/useTheme';
 import { useContentWidth } from '@/theme/useWindowSize';
 
+import { LaneDigits } from '../shared/run/LaneDigits';
+import { PhaseBadge } from '../shared/run/PhaseBadge';
+import { ProgressLane } from '../shared/run/ProgressLane';
 import { Readouts } from './Readouts';
 import { useTestRunStyles } from './TestRunScreen.styles';
 import {
@@ -23,9 +26,6 @@ import {
   usePause,
   type TestRunViewProps,
 } from './testRunView';
-import { LaneDigits } from '../shared/run/LaneDigits';
-import { PhaseBadge } from '../shared/run/PhaseBadge';
-import { ProgressLane } from '../shared/run/ProgressLane';
 
 const NextBeepDigits = ({ run, ...size }: Size & { run: BeepRun }) => (
   <LaneDigits text={useNextBeepText(run)} {...size} />

@@ -11,6 +11,7 @@ import { profileStore } from '@/state/profile';
 import { usePalette } from '@/theme/useTheme';
 import { useContentWidth } from '@/theme/useWindowSize';
 
+import { usePositionValue } from '../shared/run/usePositionValue';
 import { AthleteGrid } from './AthleteGrid';
 import { Readout, Readouts } from './Readouts';
 import { TeamFooter } from './TeamFooter';
@@ -23,7 +24,6 @@ import {
   usePause,
   type TestRunViewProps,
 } from './testRunView';
-import { usePositionValue } from '../shared/run/usePositionValue';
 
 const NextBeepReadout = ({ run, ...props }: { run: BeepRun; fontSize: number; color: string }) => {
   const { t } = useTranslation();

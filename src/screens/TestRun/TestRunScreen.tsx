@@ -8,10 +8,10 @@ import { usePlayback } from '@/state/run/playback';
 import { requestTestStop, useTestRun } from '@/state/run/testRun';
 import { usePalette } from '@/theme/useTheme';
 
+import { RunFrame } from '../shared/run/RunFrame';
 import { SoloView } from './SoloView';
 import { StopSheet } from './StopSheet';
 import { TeamView } from './TeamView';
-import { RunFrame } from '../shared/run/RunFrame';
 
 const TestRunContent = ({ run, isActive }: { run: BeepRun; isActive: boolean }) => {
   const palette = usePalette();

@@ -1,4 +1,3 @@
-import type { BeepProtocol, Repetition } from './beepProtocol';
 import { getItemAt } from '../../arrays';
 import type { SoundName } from '../../audio/sounds';
 import {
@@ -12,6 +11,7 @@ import {
   type Signal,
   type Timeline,
 } from '../../timeline/timeline';
+import type { BeepProtocol, Repetition } from './beepProtocol';
 
 const getStartSound = (protocol: BeepProtocol, repetitionIndex: number): SoundName => {
   if (repetitionIndex === 0 || !protocol.repetitionName) return 'work';

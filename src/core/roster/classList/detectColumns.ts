@@ -1,7 +1,7 @@
+import { createRange, getCommonValue } from '../../arrays';
 import { isDateSerial, isNameLike, isSexCode, parseBirthYear } from './cells';
 import { listColumnCells, type ClassTable } from './readTable';
 import { findHeaderRole, isNameRole, type ColumnRole } from './terms';
-import { createRange, getCommonValue } from '../../arrays';
 
 const MAX_COLUMNS = 100;
 const CLASS_CODE = /^(?:\d{1,2}\s?[°ºª]?\s?\p{L}{1,3}\s?[\p{L}\d]?|U\d{1,2})$/iu;

@@ -1,8 +1,8 @@
+import { splitLines } from '../../text/characters';
+import { hasListMarker, stripListMarker } from '../../text/listMarkers';
 import { isNameLike } from './cells';
 import { splitRows } from './splitRows';
 import { findHeaderRole, hasTitleWord, isNameRole, isTotalLine } from './terms';
-import { splitLines } from '../../text/characters';
-import { hasListMarker, stripListMarker } from '../../text/listMarkers';
 
 export const MAX_CLASS_LIST_ROWS = 2000;
 const MAX_CLASS_LIST_BYTES = 1_000_000;

@@ -18,10 +18,10 @@ import { vibrateForSelection } from '@/device/haptics';
 import { useDraft, useDraftStore } from '@/state/draft';
 
 import { useEditorStyles } from '../EditorScreen.styles';
-import { DragList } from './DragList';
-import { RoundRow } from './RoundRow';
 import { CueSettings } from '../settings/CueSettings';
 import { WorkoutSettings } from '../settings/WorkoutSettings';
+import { DragList } from './DragList';
+import { RoundRow } from './RoundRow';
 
 const DROP_ANIMATION = { stiffness: 900, damping: 50, mass: 0.3, overshootClamping: true };
 /** In viewport heights. It keeps all 100 rows mounted, so that any of them can be scrolled to. */

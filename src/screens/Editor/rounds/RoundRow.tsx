@@ -19,9 +19,9 @@ import { useDraft, useDraftStore } from '@/state/draft';
 import { useContentWidth } from '@/theme/useWindowSize';
 
 import { useEditorStyles } from '../EditorScreen.styles';
-import { useRoundMenu } from './useRoundMenu';
 import { DistanceButton } from '../settings/DistanceButton';
 import { DurationButton } from '../wheel/DurationButton';
+import { useRoundMenu } from './useRoundMenu';
 
 /** The gutters, the menu, both times and the drag handle. */
 const WIDTH_BESIDE_NAME = 234;

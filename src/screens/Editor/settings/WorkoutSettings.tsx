@@ -8,12 +8,12 @@ import { useDraft, useDraftStore } from '@/state/draft';
 import { layout } from '@/theme/layoutStyles';
 
 import { useEditorStyles } from '../EditorScreen.styles';
+import { PasteListButton } from '../rounds/PasteListButton';
 import { CountStepper } from './CountStepper';
 import { DistanceButton } from './DistanceButton';
 import { FormatPicker } from './FormatPicker';
 import { PhaseTiles } from './PhaseTiles';
 import { PyramidFields } from './PyramidFields';
-import { PasteListButton } from '../rounds/PasteListButton';
 
 /** Everything above the list of rounds. */
 export const WorkoutSettings = () => {
