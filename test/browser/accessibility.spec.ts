@@ -11,15 +11,14 @@ const CONTROL_SELECTOR = [
   ),
 ].join();
 
+// Visibility is checked in the page, because a virtualised list can drop a row after the query.
 const findSmallTargets = (page) =>
-  page
-    .locator(CONTROL_SELECTOR)
-    .filter({ visible: true })
-    .evaluateAll((controls) =>
-      controls
-        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
-        .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`),
-    );
+  page.locator(CONTROL_SELECTOR).evaluateAll((controls) =>
+    controls
+      .filter((control) => control.checkVisibility())
+      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+      .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`),
+  );
 
 const findViolations = async (page) => {
   // Legacy mode runs in the page itself, which is faster, and the app has no frames.
